@@ -1,26 +1,43 @@
+import {createAccountManager} from './account-manager';
+import type {AccountManager} from './account-manager';
 import type {AppConfig, DeviceAdapters, Unsubscribe} from './adapters';
 import {createApiClient} from './api/api-client';
 import type {ApiClient} from './api/api-client';
 import {ignoreError} from './async-tasks';
 import {createAuthService} from './auth-service';
 import type {AuthService} from './auth-service';
+import {createConnectivityService} from './connectivity-service';
+import {createFormService} from './form-service';
+import type {FormService} from './form-service';
 import {createLocationService} from './location-service';
 import type {LocationService} from './location-service';
-import {createObservable} from './observable';
+import {subscribeToSelection} from './observable';
 import type {Observable} from './observable';
+import {createPhotoService} from './photo-service';
+import type {PhotoService} from './photo-service';
+import {createRecordService} from './record-service';
+import type {RecordService} from './record-service';
 import {createSessionManager} from './session-manager';
+import type {SessionEndReason} from './session-manager';
 import {createSettingsService} from './settings-service';
 import type {SettingsService} from './settings-service';
+import {removeAllData, removeCachedData} from './storage/account-maintenance';
+import {deleteOrphanedPhotos} from './storage/photo-files';
 
 export interface Services {
+  account: Pick<AccountManager, 'state' | 'subscribeToLogbook' | 'synchronize'>;
   /** Sends requests as the current user, or anonymously when nobody is signed in. */
   api: ApiClient;
   auth: AuthService;
+  cards: {markRevealed(cardId: string): Promise<void>};
+  forms: FormService;
   isConnected: Observable<boolean>;
   isForeground: Observable<boolean>;
   location: LocationService;
+  photos: Pick<PhotoService, 'getImageSource'>;
+  records: RecordService;
   settings: SettingsService;
-  /** Resolves when the settings and the session are restored. Needs no network. */
+  /** Resolves when the settings and the session are restored, before the logbook has loaded. */
   start(): Promise<void>;
   stop(): void;
 }
@@ -29,12 +46,13 @@ export function createServices(
   adapters: DeviceAdapters,
   config: AppConfig,
 ): Services {
-  const isConnected = createObservable(true);
-  const isForeground = createObservable(true);
-  const settings = createSettingsService(adapters);
   const anonymousApi = createApiClient(adapters.network, config);
-  const sessions = createSessionManager(adapters, anonymousApi, () =>
-    adapters.imageCache.clearImages(),
+  const connectivity = createConnectivityService(adapters, anonymousApi);
+  const settings = createSettingsService(adapters);
+  const sessions = createSessionManager(
+    adapters,
+    anonymousApi,
+    clearAccountData,
   );
   const auth = createAuthService(
     adapters,
@@ -42,29 +60,90 @@ export function createServices(
     sessions,
     () => settings.state.getValue().language,
   );
+  const photos = createPhotoService(adapters, config, sessions);
+  const accounts = createAccountManager({
+    adapters,
+    config,
+    connectivity,
+    photos,
+  });
   let subscriptions: Unsubscribe[] = [];
+  let isRunning = false;
+
+  async function clearAccountData(
+    userId: string,
+    reason: SessionEndReason,
+  ): Promise<void> {
+    await accounts.waitUntilClosed();
+    await adapters.imageCache.clearImages().catch(ignoreError);
+    if (reason === 'account_deleted') {
+      await removeAllData(adapters.storage, userId);
+      await deleteOrphanedPhotos(adapters, () => false);
+    } else {
+      await removeCachedData(adapters.storage, userId).catch(ignoreError);
+    }
+  }
+
+  function openCurrentAccount(): void {
+    if (isRunning) {
+      accounts.switchAccount(sessions.getClient());
+    }
+  }
+
+  function refreshProfile(): void {
+    auth.refreshProfile().catch(ignoreError);
+  }
+
+  function resumeIfActive(isActive: boolean): void {
+    if (isActive) {
+      settings.refreshLocale();
+      refreshProfile();
+      void accounts.synchronize();
+    }
+  }
+
+  // Subscribed before the store, so that no screen sees one user with another's logbook.
+  sessions.state.subscribe(openCurrentAccount);
 
   return {
+    account: accounts,
     api: {
       request: (call, options) =>
         (sessions.getClient() ?? anonymousApi).request(call, options),
     },
     auth,
-    isConnected,
-    isForeground,
+    cards: {
+      markRevealed: cardId =>
+        accounts.getAccount().cards.markRevealed(cardId).catch(ignoreError),
+    },
+    forms: createFormService(accounts, photos, settings),
+    isConnected: connectivity.isConnected,
+    isForeground: connectivity.isForeground,
     location: createLocationService(adapters.location, settings),
+    photos,
+    records: createRecordService(accounts, settings),
     settings,
     async start() {
+      isRunning = true;
       subscriptions = [
-        adapters.connectivity.subscribe(isConnected.setValue),
-        adapters.appState.subscribe(isForeground.setValue),
+        ...connectivity.startWatching(),
+        connectivity.isConnected.subscribe(resumeIfActive),
+        connectivity.isForeground.subscribe(resumeIfActive),
+        subscribeToSelection(
+          settings.state,
+          state => state.language,
+          refreshProfile,
+        ),
       ];
       await settings.loadSettings();
       await sessions.restoreSession();
-      auth.refreshProfile().catch(ignoreError);
+      openCurrentAccount();
+      refreshProfile();
     },
     stop() {
+      isRunning = false;
       subscriptions.forEach(unsubscribe => unsubscribe());
+      accounts.closeAccount();
     },
   };
 }

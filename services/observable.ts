@@ -44,3 +44,18 @@ export function createObservable<Value>(
     },
   };
 }
+
+/** Calls `listener` only when the selected part of the value changes. */
+export function subscribeToSelection<Value>(
+  observable: Observable<Value>,
+  select: (value: Value) => unknown,
+  listener: () => void,
+): Unsubscribe {
+  let selection = select(observable.getValue());
+  return observable.subscribe(value => {
+    if (select(value) !== selection) {
+      selection = select(value);
+      listener();
+    }
+  });
+}

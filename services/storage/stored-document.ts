@@ -9,6 +9,9 @@ export interface DocumentFormat<Data> {
   parse(data: unknown): Data;
 }
 
+// Android can write a row of over 2 MB but not read it back. A character takes up to 3 bytes.
+const MAX_DOCUMENT_LENGTH = 500_000;
+
 const envelopeSchema = z.object({
   formatVersion: z.int().min(1),
   data: z.unknown(),
@@ -32,7 +35,14 @@ export function encodeDocument<Data>(
   format: DocumentFormat<Data>,
   data: Data,
 ): string {
-  return JSON.stringify({formatVersion: format.upgradeSteps.length + 1, data});
+  const formatVersion = format.upgradeSteps.length + 1;
+  const text = JSON.stringify({formatVersion, data});
+  if (text.length > MAX_DOCUMENT_LENGTH) {
+    throw new Error(
+      `Document length ${text.length} exceeds ${MAX_DOCUMENT_LENGTH}`,
+    );
+  }
+  return text;
 }
 
 /** Returns null if `text` is corrupt or was written by a newer version of the app. */
@@ -63,4 +73,23 @@ export async function readCachedDocument<Data>(
 ): Promise<Data | null> {
   const text = await storage.getItem(key).catch(() => null);
   return text === null ? null : decodeDocument(format, text);
+}
+
+/** Omits each key that cannot be read, because one such row fails a whole `getMany`. */
+export async function readAvailableItems(
+  storage: StorageAdapter,
+  keys: string[],
+): Promise<Record<string, string | null>> {
+  try {
+    return await storage.getMany(keys);
+  } catch {
+    const results = await Promise.allSettled(
+      keys.map(async key => [key, await storage.getItem(key)] as const),
+    );
+    return Object.fromEntries(
+      results.flatMap(result =>
+        result.status === 'fulfilled' ? [result.value] : [],
+      ),
+    );
+  }
 }
