@@ -15,6 +15,7 @@ const NATIVE_LIBRARIES = {
     'react-native-linear-gradient',
     'react-native-localize',
     'react-native-maps',
+    'react-native-permissions',
     'react-native-zoom-toolkit',
   ],
   message: 'Import native libraries only in a device/ directory.',
