@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from '../generic/Screen';
+
+export function CardsTab(): ReactElement {
+  return <Screen />;
+}

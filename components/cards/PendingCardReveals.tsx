@@ -1,0 +1,3 @@
+export function PendingCardReveals(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type CardRoutes = {
+  CardDetail: {cardId: string};
+};

@@ -1,0 +1,3 @@
+export function NearbyReports(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type CommunityTabParams = undefined;
+
+export type CommunityRoutes = {
+  CommunityReport: {reportId: string};
+};

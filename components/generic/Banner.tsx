@@ -1,0 +1,62 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {radii, spacing, useTheme} from '../../stylesheets';
+import type {Tone} from '../../stylesheets';
+import {AppText} from './AppText';
+import {Column} from './Column';
+import {Icon} from './Icon';
+import type {IconSource} from './Icon';
+import {Row} from './Row';
+
+interface BannerProps {
+  icon: IconSource;
+  /** A bold sentence before `message`. */
+  title?: string;
+  message: string;
+  tone?: Tone;
+  /** Square corners, for use directly under the header. */
+  isFullWidth?: boolean;
+  /** Actions, shown under the text. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'warning',
+  isFullWidth = false,
+  children,
+}: BannerProps): ReactElement {
+  const {tints} = useTheme();
+  return (
+    <Column
+      gap="xs"
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[
+        styles.banner,
+        !isFullWidth && styles.rounded,
+        {backgroundColor: tints[tone]},
+      ]}>
+      <Row>
+        <Icon source={icon} size={18} color={tone} />
+        <AppText variant="small" color={tone}>
+          {title ? (
+            <AppText
+              variant="small"
+              font="bold"
+              color={tone}>{`${title} `}</AppText>
+          ) : null}
+          {message}
+        </AppText>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {paddingHorizontal: spacing.gutter, paddingVertical: 10},
+  rounded: {borderRadius: radii.input, paddingHorizontal: spacing.md},
+});

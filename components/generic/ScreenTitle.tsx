@@ -1,0 +1,37 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from './AppText';
+import {Badge} from './Badge';
+import {Row} from './Row';
+import {useFormatters} from './use-formatters';
+
+interface ScreenTitleProps {
+  title: string;
+  count?: number;
+  /** Shown at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function ScreenTitle({
+  title,
+  count,
+  children,
+}: ScreenTitleProps): ReactElement {
+  const {formatNumber} = useFormatters();
+  return (
+    <Row isJustified isWrapping style={styles.row}>
+      <Row>
+        <AppText role="heading" variant="title" color="primary">
+          {title}
+        </AppText>
+        {count !== undefined && <Badge label={formatNumber(count)} />}
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 40},
+});

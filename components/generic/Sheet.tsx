@@ -1,0 +1,116 @@
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import {createThemedStyles, radii, spacing} from '../../stylesheets';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {Row} from './Row';
+import {useReducedMotion} from './use-reduced-motion';
+
+const ANIMATION_DURATION_MS = 240;
+
+export interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Called after the closing animation. iOS cannot present another modal before then. */
+  onHidden?: () => void;
+  /** Fills the screen and leaves scrolling to `children`, for a virtualised list. */
+  isFullHeight?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  isVisible,
+  onClose,
+  onHidden = () => {},
+  isFullHeight = false,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      isVisible={isVisible}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={ANIMATION_DURATION_MS}
+      animationOutTiming={ANIMATION_DURATION_MS}
+      backdropOpacity={0.55}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      useNativeDriver
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      onModalHide={onHidden}
+      style={styles.modal}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fullHeight,
+            {paddingBottom: insets.bottom},
+          ]}>
+          <Row isJustified style={styles.header}>
+            <AppText role="heading" variant="headline">
+              {title}
+            </AppText>
+            <IconButton
+              icon={X}
+              color="muted"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          {isFullHeight ? (
+            <View style={styles.fullHeight}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  modal: {margin: 0},
+  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    backgroundColor: colors.background,
+    borderColor: colors.divider,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    borderTopWidth: 1,
+    flexShrink: 1,
+  },
+  fullHeight: {flex: 1},
+  header: {
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  content: {gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm},
+}));

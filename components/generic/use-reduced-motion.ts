@@ -1,0 +1,22 @@
+import {createContext, use, useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+/** Subscribes to the system setting. Only the context's provider calls this. */
+export function useSystemReducedMotion(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
+
+export function useReducedMotion(): boolean {
+  return use(ReducedMotionContext);
+}

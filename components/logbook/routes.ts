@@ -1,0 +1,4 @@
+export type LogbookRoutes = {
+  RecordDetail: {entryId: string};
+  SurveyDetail: {entryId: string};
+};

@@ -1,0 +1,3 @@
+export function UnfinishedForms(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export type SpeciesGuideRoutes = {
+  SpeciesGuide: undefined;
+  SpeciesDetail: {speciesId: string};
+};

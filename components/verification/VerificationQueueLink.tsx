@@ -1,0 +1,3 @@
+export function VerificationQueueLink(): null {
+  return null;
+}
