@@ -8,6 +8,7 @@ import type {
 import {parseRecordValues, parseSurveyValues} from '../../models/form-parsing';
 import type {RecordForm, SurveyForm} from '../../models/form-types';
 import type {ApiClient} from '../api/api-client';
+import {hasErrorCode} from '../api/request-error';
 
 export interface SaveResult {
   record: ServerRecord;
@@ -64,9 +65,16 @@ export async function requestDelete(
   {kind}: PendingDelete,
 ): Promise<void> {
   const options = {params: {path: {id}}};
-  await api.request(client =>
-    kind === 'record'
-      ? client.DELETE('/records/{id}', options)
-      : client.DELETE('/surveys/{id}', options),
-  );
+  try {
+    await api.request(client =>
+      kind === 'record'
+        ? client.DELETE('/records/{id}', options)
+        : client.DELETE('/surveys/{id}', options),
+    );
+  } catch (error) {
+    // The id belongs to another account, so this one has nothing to delete.
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
 }

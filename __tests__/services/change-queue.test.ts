@@ -1,0 +1,262 @@
+import {
+  selectIsSending,
+  selectPendingRevealCardIds,
+} from '../../store/logbook-selectors';
+import {createErrorResponse} from '../support/fake-http';
+import {NETWORK_FAULTS} from '../support/fake-network';
+import {buildSurveyForm} from '../support/fixtures';
+import {flushPromises, startSignedInApp} from '../support/test-app';
+import type {TestApp} from '../support/test-app';
+
+const MINUTE_MS = 60_000;
+
+let app: TestApp;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await startSignedInApp();
+});
+
+describe('submitting', () => {
+  test('sends the photos in order before their record', async () => {
+    const {id, values} = await app.submitRecord({count: '3'}, 2);
+
+    expect(app.serverLogbook.getRecords()).toMatchObject([
+      {id, count: 3, photoIds: values.photos.map(photo => photo.id)},
+    ]);
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('resolves before the server answers, and reports the record as sending', async () => {
+    app.network.holdRequests('POST /records');
+
+    const {id} = await app.submitRecord();
+
+    expect(app.getItem(id)?.badge).toBe('queued');
+    expect(selectIsSending(app.state, id)).toBe(true);
+  });
+
+  test('queues a record offline and sends it on reconnection', async () => {
+    await app.setOnline(false);
+    const {id} = await app.submitRecord({}, 2);
+    expect(app.getItem(id)?.badge).toBe('queued');
+    expect(selectIsSending(app.state, id)).toBe(false);
+
+    await app.setOnline(true);
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('sends although the operating system wrongly reports no connection', async () => {
+    app.adapters.connectivity.setConnected(false);
+
+    const {id} = await app.submitRecord();
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('finishes uploads that are in progress without any screen being involved', async () => {
+    const releaseUploads = app.network.holdRequests('POST /photos');
+    await Promise.all([1, 2, 3].map(() => app.submitRecord({}, 1)));
+
+    releaseUploads();
+    await flushPromises();
+
+    expect(app.getItems().map(item => item.badge)).toEqual([
+      'submitted',
+      'submitted',
+      'submitted',
+    ]);
+  });
+
+  test('sends a survey through the same queue', async () => {
+    const form = buildSurveyForm({foundNothing: true});
+    await app.setOnline(false);
+    await app.services.forms.submitForm(form);
+
+    await app.restart();
+    await app.setOnline(true);
+
+    expect(app.serverLogbook.getSurveys()).toMatchObject([
+      {id: form.id, durationMinutes: 45, foundNothing: true},
+    ]);
+    expect(app.getItem(form.id)).toMatchObject({
+      kind: 'survey',
+      badge: 'submitted',
+    });
+  });
+
+  test('a lost response leads to one record and one card reveal', async () => {
+    app.network.failRequests('POST /records', 'lost_response', 1);
+    await app.submitRecord();
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.network.getRequests('POST /records')).toHaveLength(2);
+    expect(app.serverLogbook.getRecords()).toHaveLength(1);
+    expect(selectPendingRevealCardIds(app.state)).toEqual(['card-01']);
+  });
+
+  test('a 422 returns the record to draft with errors under form field names', async () => {
+    app.server.setRoute('POST /records', () =>
+      createErrorResponse(422, 'validation_failed', {
+        fieldErrors: [{field: 'lat', code: 'out_of_range', message: ''}],
+      }),
+    );
+
+    const form = await app.submitRecord({notes: 'On the strandline'}, 1);
+
+    expect(app.getItem(form.id)).toMatchObject({
+      badge: 'draft',
+      needsAttention: true,
+      fieldErrors: [{field: 'location', code: 'out_of_range'}],
+    });
+    expect(app.openRecordForm(form.id)).toEqual(form);
+    expect(app.adapters.files.relativePaths.size).toBe(1);
+  });
+});
+
+describe('retrying', () => {
+  test.each(NETWORK_FAULTS)('retries after %s', async fault => {
+    app.network.failRequests('POST /records', fault, 1);
+    const {id} = await app.submitRecord();
+    expect(app.getItem(id)?.badge).toBe('queued');
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('backs off for 30 seconds, 2 minutes, 10 minutes and then hourly', async () => {
+    const startMs = Date.now();
+    const attemptMinutes: number[] = [];
+    app.network.interceptor = ({route}) => {
+      if (route === 'POST /records') {
+        attemptMinutes.push((Date.now() - startMs) / MINUTE_MS);
+        return 'server_error';
+      }
+    };
+
+    await app.submitRecord();
+    await jest.advanceTimersByTimeAsync(140 * MINUTE_MS);
+
+    expect(attemptMinutes).toEqual([0, 0.5, 2.5, 12.5, 72.5, 132.5]);
+  });
+
+  test.each<[string, (id: string) => unknown]>([
+    [
+      'returning to the foreground',
+      () => [false, true].forEach(app.adapters.appState.setForeground),
+    ],
+    [
+      'reconnection',
+      () => [false, true].forEach(app.adapters.connectivity.setConnected),
+    ],
+    ['a manual retry', id => app.services.records.retryEntry(id)],
+    ['a restart', () => app.restart()],
+  ])('%s overrides the hourly backoff', async (_name, overrideBackoff) => {
+    app.network.isReachable = false;
+    const {id} = await app.submitRecord();
+    await jest.advanceTimersByTimeAsync(20 * MINUTE_MS);
+    app.network.isReachable = true;
+
+    await overrideBackoff(id);
+    await flushPromises();
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('an override that comes too early restarts the backoff at 30 seconds', async () => {
+    await app.setOnline(false);
+    const {id} = await app.submitRecord();
+    await jest.advanceTimersByTimeAsync(20 * MINUTE_MS);
+    app.adapters.connectivity.setConnected(true);
+    await flushPromises();
+
+    app.network.isReachable = true;
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('an override during a stalled attempt retries as soon as that attempt fails', async () => {
+    app.network.failRequests('POST /records', 'timeout', 1);
+    const {id} = await app.submitRecord();
+
+    await app.services.records.retryEntry(id);
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('a stalled record does not block a later one', async () => {
+    app.network.failRequests('POST /photos', 'timeout', 1);
+    await app.submitRecord({}, 1);
+
+    const {id} = await app.submitRecord({}, 1);
+
+    expect(app.serverLogbook.getRecords()).toMatchObject([{id}]);
+  });
+});
+
+describe('withdrawing', () => {
+  test('a record that was queued offline can return to draft, even after retries', async () => {
+    await app.setOnline(false);
+    const {id} = await app.submitRecord();
+    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(await app.services.records.returnToDraft(id)).toBe(true);
+    await app.setOnline(true);
+
+    expect(app.getItem(id)?.badge).toBe('draft');
+    expect(app.serverLogbook.getRecords()).toEqual([]);
+  });
+
+  test('a sent change can be neither withdrawn nor edited until it is answered', async () => {
+    app.network.failRequests('POST /records', 'lost_response');
+    const form = await app.submitRecord();
+
+    expect(await app.services.records.returnToDraft(form.id)).toBe(false);
+    await expect(app.services.forms.saveDraft(form)).rejects.toThrow(
+      'pending change',
+    );
+  });
+
+  test('a record deleted offline disappears at once and later from the server', async () => {
+    const {id} = await app.submitRecord();
+    await app.setOnline(false);
+
+    await app.services.records.deleteEntry(id);
+    await app.restart();
+    expect(app.getItems()).toEqual([]);
+
+    await app.setOnline(true);
+    expect(app.serverLogbook.getRecords()).toEqual([]);
+  });
+
+  test('a deletion wins over its record’s request that arrives later', async () => {
+    const releaseRequest = app.network.holdRequests('POST /records');
+    const {id} = await app.submitRecord();
+    await app.services.records.deleteEntry(id);
+    await flushPromises();
+
+    releaseRequest();
+    await app.synchronize();
+
+    expect(app.serverLogbook.getRecords()).toEqual([]);
+    expect(app.getItems()).toEqual([]);
+  });
+
+  test('a survey is deleted through its own route', async () => {
+    const form = buildSurveyForm();
+    await app.services.forms.submitForm(form);
+    await flushPromises();
+
+    await app.services.records.deleteEntry(form.id);
+    await flushPromises();
+
+    expect(app.network.getRequests('DELETE /surveys/{id}')).toMatchObject([
+      {id: form.id},
+    ]);
+  });
+});
