@@ -109,9 +109,12 @@ export function generateDatabaseUrl(): string {
   );
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  // WITH (FORCE) would also signal autovacuum workers, which an ordinary role may not do.
+  await queryDatabase(
     databaseUrl,
-    name => `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
   );
+  await runMaintenanceStatement(databaseUrl, name => `DROP DATABASE ${name}`);
 }

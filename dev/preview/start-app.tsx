@@ -1,0 +1,52 @@
+import './simulator/screen.css';
+
+import type {Root} from 'react-dom/client';
+
+import {App} from '../../App';
+import {browserAdapters} from './adapters';
+import {preloadImages} from './bundled-assets';
+import {browserComponents} from './components';
+import {loadLandRings} from './components/map/land-geometry';
+import {followBrowserLocation} from './simulator/browser-location';
+import {applyFontScale} from './simulator/font-scale';
+import {
+  getSettings,
+  subscribeToSettings,
+  updateSettings,
+} from './simulator/settings-store';
+import {SystemOverlay} from './simulator/SystemOverlay';
+
+export function startApp(root: Root): void {
+  const {fontScale, hasMapsKey} = getSettings();
+  subscribeToSettings(() => {
+    const settings = getSettings();
+    if (
+      settings.fontScale !== fontScale ||
+      settings.hasMapsKey !== hasMapsKey
+    ) {
+      location.reload();
+    }
+  });
+  window.updateDeviceSettings = updateSettings;
+  applyFontScale(fontScale);
+  void followBrowserLocation();
+
+  root.render(
+    <>
+      <App
+        adapters={browserAdapters}
+        platformComponents={
+          hasMapsKey ? browserComponents : {...browserComponents, Map: null}
+        }
+        config={{apiBaseUrl: `${location.origin}/api`}}
+      />
+      <SystemOverlay />
+    </>,
+  );
+
+  // The browser's own offline mode also blocks bundled files. Tests use `isConnected`, which does not.
+  if (import.meta.env.DEV) {
+    preloadImages();
+    void loadLandRings();
+  }
+}
