@@ -2,12 +2,18 @@ import {createHash} from 'node:crypto';
 
 import {v4 as createUuid} from 'uuid';
 
+import type {FindRecord} from '../../models/api-types';
 import {createAccount} from '../account';
 import type {Account, RecordOptions} from '../account';
 import type {StackInfo} from '../stack/stack-info';
 import {generatePhoto} from './photos';
 import {SAMPLE_USERS, SAMPLE_VERIFIER} from './sample-records';
 import type {SampleRecord, SampleUser} from './sample-records';
+
+interface SubmittedSample {
+  sample: SampleRecord;
+  record: FindRecord;
+}
 
 const DAY_MS = 86_400_000;
 
@@ -57,14 +63,14 @@ async function createRecordOptions(
 async function seedUser(
   stack: StackInfo,
   {profile, utcOffset, records}: SampleUser,
-  verifier: Account,
-): Promise<void> {
+): Promise<SubmittedSample[]> {
   const account = await createAccount(stack, profile);
   const knownIds = (await account.fetchChangePages()).flatMap(page => [
     ...page.records.map(({id}) => id),
     ...page.deletedIds,
   ]);
 
+  const submittedSamples: SubmittedSample[] = [];
   for (const [sampleIndex, sample] of records.entries()) {
     const id = deriveRecordId(account.user.id, sampleIndex);
     if (knownIds.includes(id)) {
@@ -74,18 +80,34 @@ async function seedUser(
       id,
       ...(await createRecordOptions(sample, utcOffset)),
     });
-    if (sample.isVerified) {
-      await verifier.verifyRecord(record);
-    } else if (sample.rejectReason !== undefined) {
-      await verifier.rejectRecord(record, sample.rejectReason);
-    }
+    submittedSamples.push({sample, record});
+  }
+  return submittedSamples;
+}
+
+async function applyDecision(
+  verifier: Account,
+  {sample, record}: SubmittedSample,
+): Promise<void> {
+  if (sample.isVerified) {
+    await verifier.verifyRecord(record);
+  } else if (sample.rejectReason !== undefined) {
+    await verifier.rejectRecord(record, sample.rejectReason);
   }
 }
 
 /** Creates, through the HTTP API, the test logins and sample records that are missing. */
 export async function seedSampleData(stack: StackInfo): Promise<void> {
   const verifier = await createAccount(stack, SAMPLE_VERIFIER);
+  const submittedSamples = await Promise.all(
+    SAMPLE_USERS.map(sampleUser => seedUser(stack, sampleUser)),
+  );
+  // Test workers can seed concurrently, and the server refuses the second of two decisions.
   await Promise.all(
-    SAMPLE_USERS.map(sampleUser => seedUser(stack, sampleUser, verifier)),
+    submittedSamples
+      .flat()
+      .map(submitted => applyDecision(verifier, submitted)),
+  ).catch((error: Error) =>
+    console.warn(`Sample decision not applied: ${error.message}`),
   );
 }
