@@ -1,5 +1,5 @@
 export type CommunityTabParams = undefined;
 
 export type CommunityRoutes = {
-  CommunityReport: {reportId: string};
+  BlockedAliases: undefined;
 };

@@ -1,1 +1,5 @@
-export const moderation = {};
+export const moderation = {
+  blocked: {
+    title: 'Blocked and hidden',
+  },
+};
