@@ -1,6 +1,6 @@
 import {createRoot} from 'react-dom/client';
 
-import {loadFonts} from './bundled-assets';
+import {loadFonts} from './fonts';
 
 const wideWindowQuery = matchMedia('(min-width: 800px)');
 

@@ -4,7 +4,7 @@ import type {Root} from 'react-dom/client';
 
 import {App} from '../../App';
 import {browserAdapters} from './adapters';
-import {preloadImages} from './bundled-assets';
+import {preloadImages} from './bundled-images';
 import {browserComponents} from './components';
 import {loadLandRings} from './components/map/land-geometry';
 import {followBrowserLocation} from './simulator/browser-location';
@@ -46,7 +46,6 @@ export function startApp(root: Root): void {
 
   // The browser's own offline mode also blocks bundled files. Tests use `isConnected`, which does not.
   if (import.meta.env.DEV) {
-    preloadImages();
-    void loadLandRings();
+    void Promise.allSettled([loadLandRings(), preloadImages()]);
   }
 }

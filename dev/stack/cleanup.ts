@@ -9,16 +9,17 @@ export async function startWithCleanup<Result>(
   start: (addCleanup: AddCleanup) => Promise<Result>,
 ): Promise<Result & Stoppable> {
   const cleanupSteps: (() => Promise<void>)[] = [];
+  let cleanup: Promise<void> | undefined;
 
   async function runCleanup(): Promise<void> {
-    for (const cleanupStep of cleanupSteps.splice(0).reverse()) {
+    for (const cleanupStep of cleanupSteps.toReversed()) {
       await cleanupStep();
     }
   }
 
   try {
     const result = await start(cleanupStep => cleanupSteps.push(cleanupStep));
-    return {...result, stop: runCleanup};
+    return {...result, stop: () => (cleanup ??= runCleanup())};
   } catch (error) {
     await runCleanup();
     throw error;

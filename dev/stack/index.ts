@@ -45,6 +45,8 @@ export interface Stack extends StackInfo, Stoppable {
   startServer(overrides?: Environment): Promise<ApiServer>;
 }
 
+const SIGINT_EXIT_CODE = 130;
+
 async function createTemporaryData(
   addCleanup: AddCleanup,
 ): Promise<DataLocation> {
@@ -146,9 +148,16 @@ export async function runWithStack<Result>(
   operation: (stack: Stack) => Promise<Result>,
 ): Promise<Result> {
   const stack = await startStack(options);
+  // Ctrl-C would otherwise leave the temporary database behind.
+  const stopAndExit = (): Promise<void> =>
+    stack.stop().finally(() => process.exit(SIGINT_EXIT_CODE));
+  if (options.persistentData === undefined) {
+    process.once('SIGINT', stopAndExit);
+  }
   try {
     return await operation(stack);
   } finally {
+    process.off('SIGINT', stopAndExit);
     await stack.stop();
   }
 }

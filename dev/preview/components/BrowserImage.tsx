@@ -7,11 +7,12 @@ import type {
   ImageSource,
 } from '../../../components/platform-components';
 import {loadRemoteImage} from '../adapters/image-cache';
+import {resolveBundledImage} from '../bundled-images';
 
 /** Downloads a remote image itself, because `<img>` cannot send headers. */
 function useImageUrl(source: ImageSource): string | undefined {
   const {uri, headers = {}} =
-    typeof source === 'object' ? source : {uri: String(source)};
+    typeof source === 'object' ? source : {uri: resolveBundledImage(source)};
   const isRemote = typeof source === 'object' && uri.startsWith('http');
   const serializedHeaders = JSON.stringify(headers);
   const [download, setDownload] = useState<{uri: string; objectUrl: string}>();
