@@ -192,7 +192,7 @@ export const SAMPLE_USERS: SampleUser[] = [
     },
     utcOffset: '+10:00',
     records: [
-      defineEggCase('port-jackson-shark', [-33.8915, 151.2767], 16, {
+      defineEggCase('port-jackson-shark', [-33.8949, 151.2908], 16, {
         count: 2,
         isVerified: true,
       }),
