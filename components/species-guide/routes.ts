@@ -1,4 +1,6 @@
+import type {RegionId} from '../../models/catalog';
+
 export type SpeciesGuideRoutes = {
-  SpeciesGuide: undefined;
+  SpeciesGuide: {regionId?: RegionId} | undefined;
   SpeciesDetail: {speciesId: string};
 };

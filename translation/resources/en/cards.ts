@@ -30,6 +30,7 @@ export const cards = {
   reveal: {
     title: 'New card unlocked',
     total: 'You now have {{unlocked}} of {{total}}.',
+    announcement: 'New card unlocked: {{name}}',
     next: 'Next card',
   },
 };

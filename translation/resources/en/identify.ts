@@ -12,11 +12,9 @@ export const identify = {
     title: 'Where did you find it?',
     hint: 'Each region has its own egg cases.',
     change: 'Region: {{name}}',
-    outside: 'Elsewhere',
     useLocation: 'Use my location',
     locating: 'Finding your location',
     placePin: 'Place a pin',
-    confirmPin: 'Use this pin',
     denied: 'Location access is off. Choose a region or place a pin.',
     unavailable:
       'We couldn’t find your location. Choose a region or place a pin.',
@@ -93,10 +91,6 @@ export const identify = {
     soakedHint: 'Cases shrink as they dry. If yours is brittle, choose “Dry”.',
     dryHint:
       'These sizes allow for shrinking. To be surer, soak an empty case in water for two hours.',
-    under: 'Up to {{max}}',
-    between: '{{min}}–{{max}}',
-    over: 'Over {{min}}',
-    about: 'About {{length}}',
   },
   result: {
     title_one: '{{count}} likely match',

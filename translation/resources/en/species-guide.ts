@@ -1,7 +1,7 @@
 export const speciesGuide = {
   title: 'Species guide',
   search: 'Search species',
-  allSpecies: 'All species',
+  allRegions: 'All regions',
   otherRegions: 'Other regions',
   unknown: 'Unknown or not listed',
   about: 'About {{name}}',
@@ -10,12 +10,15 @@ export const speciesGuide = {
     title: 'No species found',
     message: 'Check the spelling, or try a shorter or scientific name.',
   },
-  length: 'Length',
-  wingspan: 'Wingspan',
-  upTo: 'Up to {{size}}',
+  sizes: {
+    upTo: 'Up to {{size}}',
+    between: '{{min}}–{{max}}',
+    over: 'Over {{size}}',
+    about: 'About {{size}}',
+  },
+  undocumented: 'Not known',
   status: 'Status',
   family: 'Family',
-  regions: 'Found in',
   otherNames: 'Also called',
   recognition: 'How to recognise it',
   sensitive:
@@ -28,7 +31,6 @@ export const speciesGuide = {
     CR: 'Critically endangered',
   },
   adult: 'Adult, not to scale',
-  genericPicture: 'General shape only',
   eggCase: {
     title: 'Egg case',
     capsule: 'Capsule',
