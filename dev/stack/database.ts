@@ -57,11 +57,10 @@ function describeFailure(databaseUrl: string, error: unknown): SetupError {
   const {host, port, user} = new Client(databaseUrl);
   const {message, code} = error as NodeJS.ErrnoException;
   // pg raises its own SASL error when the server asks for a password that the URL lacks.
-  const wasRefused =
-    error instanceof DatabaseError || message.startsWith('SASL');
+  const isPasswordMissing = message.startsWith('SASL');
   return new SetupError(
-    wasRefused
-      ? `PostgreSQL refused role "${user}" (${message}). Create the role as the README shows, or set DATABASE_URL to one with CREATEDB.`
+    isPasswordMissing || error instanceof DatabaseError
+      ? `PostgreSQL refused role "${user}" (${isPasswordMissing ? 'a password is required' : message}). Create the role as the README shows, or set DATABASE_URL to one with CREATEDB.`
       : `PostgreSQL is not reachable at ${host}:${port} (${code ?? message}). Start it, or set DATABASE_URL.`,
   );
 }
