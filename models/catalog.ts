@@ -122,6 +122,10 @@ export function findSpecies(
   return speciesId ? speciesById.get(speciesId) : undefined;
 }
 
+export function getCard(cardId: string): Card {
+  return getEntry(cardsById, cardId);
+}
+
 export function findCard(cardId: string): Card | undefined {
   return cardsById.get(cardId);
 }

@@ -38,7 +38,7 @@ export interface IdKeyNode {
 
 export interface KeyResult {
   /** One to three, best fit first. */
-  candidates: Candidate[];
+  candidates: [Candidate, ...Candidate[]];
   /** Can exceed the number of `candidates`. */
   matchCount: number;
   /** Another species fits about as well as the first. */
@@ -117,8 +117,13 @@ export function getKeyResult(
   steps: readonly KeyStep[],
 ): KeyResult {
   const matches = findMatches(regionId, mergeAnswers(steps));
+  if (matches[0] === undefined) {
+    throw new Error(
+      `No species in region "${regionId}" matches the steps ${JSON.stringify(steps)}`,
+    );
+  }
   return {
-    candidates: matches.slice(0, MAX_RESULT_COUNT),
+    candidates: [matches[0], ...matches.slice(1, MAX_RESULT_COUNT)],
     matchCount: matches.length,
     isUncertain: getBestMatches(matches).length > 1,
   };

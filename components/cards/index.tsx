@@ -1,1 +1,6 @@
-export const cardScreens = <></>;
+import {RootStack} from '../navigation/root-stack';
+import {CardDetailScreen} from './CardDetailScreen';
+
+export const cardScreens = (
+  <RootStack.Screen name="CardDetail" getComponent={() => CardDetailScreen} />
+);

@@ -1,7 +1,21 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../generic/Screen';
+import {createUserLocation} from '../../models/location';
+import {useStartRecord} from '../onboarding/use-start-record';
+import {EggCaseKey} from './EggCaseKey';
 
 export function IdentifyTab(): ReactElement {
-  return <Screen />;
+  const startRecord = useStartRecord();
+  return (
+    <EggCaseKey
+      initialPosition={null}
+      onRecord={(identification, pin) =>
+        startRecord({
+          projectId: 'eggcase',
+          identification,
+          initialValues: pin ? {location: createUserLocation(pin)} : undefined,
+        })
+      }
+    />
+  );
 }

@@ -7,7 +7,7 @@ export const cards = {
   new: 'New',
   empty: 'Every find counts. Submit your first to unlock a card.',
   signedOut: 'Sign in and submit a find to start your collection.',
-  record: 'Record a find',
+  viewRecord: 'See the record',
   diet: 'Eats',
   unlocked: 'Unlocked',
   howToUnlock: 'How to unlock',

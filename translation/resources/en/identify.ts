@@ -15,7 +15,8 @@ export const identify = {
     useLocation: 'Use my location',
     locating: 'Finding your location',
     placePin: 'Place a pin',
-    denied: 'Location access is off. Choose a region or place a pin.',
+    permission_denied:
+      'Location access is off. Choose a region or place a pin.',
     unavailable:
       'We couldn’t find your location. Choose a region or place a pin.',
   },
@@ -86,11 +87,11 @@ export const identify = {
   },
   length: {
     condition: 'Is it wet or dry?',
-    soaked: 'Wet or soaked',
+    soaked: 'Wet',
     dry: 'Dry',
     soakedHint: 'Cases shrink as they dry. If yours is brittle, choose “Dry”.',
     dryHint:
-      'These sizes allow for shrinking. To be surer, soak an empty case in water for two hours.',
+      'These sizes allow for shrinking. Soaking an empty case for two hours is more reliable.',
   },
   result: {
     title_one: '{{count}} likely match',
@@ -99,10 +100,7 @@ export const identify = {
     bestMatch: 'Best match',
     alsoPossible: 'Also possible',
     uncertain:
-      'Your answers fit more than one species. Compare them, and add a photo to your record.',
-    moreMatches_one: '{{count}} more species also fits.',
-    moreMatches_other: '{{count}} more species also fit.',
-    aboutSpecies: 'About this species',
+      'Your answers fit {{total}} species. Compare the pictures, and add a photo to your record.',
     noneOfThese: 'None of these',
     unsure: 'Unsure',
     record: 'Record this',

@@ -1,0 +1,9 @@
+import type {KeyAnswers} from '../../models/identification';
+import type {KeyOption} from '../../models/identification-key';
+
+export interface QuestionProps {
+  options: KeyOption[];
+  /** Null until the user has chosen. */
+  selectedAnswer: KeyAnswers | null;
+  onSelect: (answer: KeyAnswers) => void;
+}
