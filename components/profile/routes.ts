@@ -1,3 +1,5 @@
 export type ProfileRoutes = {
   Profile: undefined;
+  EditProfile: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import type {User} from '../../models/api-types';
+import {spacing} from '../../stylesheets';
+import {AppText} from '../generic/AppText';
+import {Avatar} from '../generic/Avatar';
+import {Column} from '../generic/Column';
+import {Icon} from '../generic/Icon';
+import {IconButton} from '../generic/IconButton';
+import {Row} from '../generic/Row';
+import {useRegionName} from '../species-guide/use-region-name';
+
+export function ProfileHeader({user}: {user: User}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const getRegionName = useRegionName();
+  return (
+    <Row gap="md">
+      <Avatar variant="profile" />
+      <Column isFlexible>
+        <AppText role="heading" variant="title" color="primary">
+          {user.alias}
+        </AppText>
+        {user.homeRegionId !== null && (
+          <Row gap="xs">
+            <Icon source={MapPin} size={14} color="muted" />
+            <AppText variant="small" color="muted">
+              {getRegionName(user.homeRegionId)}
+            </AppText>
+          </Row>
+        )}
+      </Column>
+      <IconButton
+        icon={PencilLine}
+        label={t('profile.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+        style={styles.editButton}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  editButton: {marginHorizontal: -spacing.md},
+});
