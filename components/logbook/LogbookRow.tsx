@@ -18,7 +18,7 @@ import {useFormatters, useRelativeDateFormatter} from '../generic/use-formatters
 import {useRecordName} from '../generic/use-record-name';
 import {useOpenItem} from './use-open-item';
 
-const THUMBNAIL_SIZE = {width: 72, height: 64};
+const THUMBNAIL_SIZE = 64;
 
 interface RowProps<Item> {
   item: Item;
@@ -51,7 +51,7 @@ function RecordRow({item, ...rowProps}: RowProps<RecordItem>): ReactElement {
       {...rowProps}
       picture={
         <RecordThumbnail
-          {...THUMBNAIL_SIZE}
+          size={THUMBNAIL_SIZE}
           projectId={item.projectId}
           speciesId={item.speciesId}
           photo={item.photos[0]}
@@ -119,10 +119,12 @@ export const LogbookRow = memo(ItemRow);
 
 const useStyles = createThemedStyles(({tints}) => ({
   surveyTile: {
-    ...THUMBNAIL_SIZE,
+
     alignItems: 'center',
     backgroundColor: tints.eggcase,
     borderRadius: radii.input,
+    height: THUMBNAIL_SIZE,
     justifyContent: 'center',
+    width: THUMBNAIL_SIZE,
   },
 }));

@@ -74,7 +74,8 @@ export const logbook = {
   map: {
     title: 'Your finds',
     open: 'Map of your finds',
-    showAll: 'Show all your finds',
+    marker_one: '{{count, number}} find',
+    marker_other: '{{count, number}} finds',
     empty: 'No finds with a location to show.',
   },
   status: {
@@ -94,8 +95,8 @@ export const logbook = {
     rejected:
       'You keep any card it earned. To correct it, copy it as a new draft.',
     missing: {
-      title: 'No longer in your logbook',
-      message: 'This entry has been deleted. You keep any card it earned.',
+      title: 'Not in your logbook',
+      message: 'It may have been deleted. You keep any card it earned.',
     },
   },
   visibility: {
@@ -111,8 +112,10 @@ export const logbook = {
   },
   history: {
     title: 'History',
-    submitted: 'Submitted',
-    species_changed: 'Species changed from {{previous}} to {{species}}',
+    submitted: 'You submitted it',
+    verified: 'Verified by project staff',
+    rejected: 'Rejected: {{reason}}',
+    speciesChanged: 'Species changed from {{previous}} to {{species}}',
     undone: 'Decision withdrawn',
   },
   survey: {
