@@ -13,10 +13,18 @@ export interface LogbookPoint extends MapPoint {
 }
 
 /** One point for each record that has a location, in the order of `items`. */
-export function createLogbookPoints(items: readonly LogbookItem[]): LogbookPoint[] {
+export function createLogbookPoints(
+  items: readonly LogbookItem[],
+): LogbookPoint[] {
   return items.flatMap(item =>
     item.kind === 'record' && hasPosition(item)
-      ? {lat: item.lat, lng: item.lng, projectId: item.projectId, recordCount: 1, item}
+      ? {
+          lat: item.lat,
+          lng: item.lng,
+          projectId: item.projectId,
+          recordCount: 1,
+          item,
+        }
       : [],
   );
 }
@@ -31,14 +39,17 @@ function getRange(values: number[]): {center: number; span: number} {
 }
 
 /** Encloses the first of `positions` and the others in its part of the world. */
-export function findEnclosingViewport(positions: readonly Position[]): Viewport | null {
+export function findEnclosingViewport(
+  positions: readonly Position[],
+): Viewport | null {
   const [anchor] = positions;
   if (anchor === undefined) {
     return null;
   }
   const nearbyPositions = positions.filter(
     ({lat, lng}) =>
-      Math.max(Math.abs(lat - anchor.lat), Math.abs(lng - anchor.lng)) <= MAX_OFFSET_DEGREES,
+      Math.max(Math.abs(lat - anchor.lat), Math.abs(lng - anchor.lng)) <=
+      MAX_OFFSET_DEGREES,
   );
   const latRange = getRange(nearbyPositions.map(({lat}) => lat));
   const lngRange = getRange(nearbyPositions.map(({lng}) => lng));

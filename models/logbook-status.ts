@@ -52,3 +52,24 @@ export function hasPosition<Item extends Pick<LogbookItem, 'lat' | 'lng'>>(
 ): item is Item & Position {
   return item.lat !== null && item.lng !== null;
 }
+
+function getSurveyId(item: LogbookItem): string | null {
+  return item.kind === 'survey' ? item.id : item.surveyId;
+}
+
+/** The others of `items` in the same survey as `item`, with the survey itself first. */
+export function findRelatedItems(
+  item: LogbookItem,
+  items: readonly LogbookItem[],
+): LogbookItem[] {
+  const surveyId = getSurveyId(item);
+  if (surveyId === null) {
+    return [];
+  }
+  return items
+    .filter(other => other.id !== item.id && getSurveyId(other) === surveyId)
+    .sort(
+      (first, second) =>
+        Number(second.id === surveyId) - Number(first.id === surveyId),
+    );
+}

@@ -16,13 +16,23 @@ interface RecordThumbnailProps {
 }
 
 /** The photo covers the species artwork, which therefore shows whenever the photo cannot load. */
-export function RecordThumbnail({photo, size = 64, ...speciesProps}: RecordThumbnailProps): ReactElement {
+export function RecordThumbnail({
+  photo,
+  size = 64,
+  ...speciesProps
+}: RecordThumbnailProps): ReactElement {
   const {Image} = usePlatformComponents();
   const [source] = usePhotoSources(photo ? [photo] : [], 'thumbnail');
   return (
     <View style={[styles.frame, {height: size, width: size}]}>
       <SpeciesThumbnail {...speciesProps} size={size} />
-      {source && <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image
+          source={source}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -3,7 +3,10 @@ import {useCallback} from 'react';
 import type {RecordInput} from '../../models/api-types';
 import {useSpeciesName} from '../species-guide/use-species-name';
 
-type NamedRecord = Pick<RecordInput, 'projectId' | 'speciesId' | 'unlistedSpeciesName'>;
+type NamedRecord = Pick<
+  RecordInput,
+  'projectId' | 'speciesId' | 'unlistedSpeciesName'
+>;
 
 /** The species name, else the name that the recorder typed, else "Unidentified". */
 export function useRecordName(): (record: NamedRecord) => string {

@@ -51,7 +51,10 @@ export function EmptyLogbook(): ReactElement {
           scene="empty-logbook"
           title={t('logbook.signedOut.title')}
           message={t('logbook.signedOut.message')}>
-          <Button label={t('onboarding.signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            label={t('onboarding.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
           {identifyButton}
         </EmptyState>
       );
@@ -61,7 +64,11 @@ export function EmptyLogbook(): ReactElement {
           scene="empty-logbook"
           title={t('logbook.empty.title')}
           message={t('logbook.empty.message')}>
-          <Button icon={Plus} label={t('home.recordFind')} onPress={startRecord} />
+          <Button
+            icon={Plus}
+            label={t('home.recordFind')}
+            onPress={startRecord}
+          />
           {identifyButton}
         </EmptyState>
       );

@@ -28,7 +28,11 @@ interface EntryHeadingProps {
   scientificName?: string;
 }
 
-function EntryHeading({item, title, scientificName}: EntryHeadingProps): ReactElement {
+function EntryHeading({
+  item,
+  title,
+  scientificName,
+}: EntryHeadingProps): ReactElement {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
   const isSending = useAppSelector(state => selectIsSending(state, item.id));
@@ -67,12 +71,19 @@ interface EntryDetailProps extends EntryHeadingProps {
 }
 
 /** The screen that a record and a survey share. */
-export function EntryDetail({picture, values, children, ...headingProps}: EntryDetailProps): ReactElement {
+export function EntryDetail({
+  picture,
+  values,
+  children,
+  ...headingProps
+}: EntryDetailProps): ReactElement {
   const {item} = headingProps;
   const {t} = useTranslation();
   const actions = useEntryActions(item);
   return (
-    <Screen layout="edgeToEdge" footer={<EntryFooter item={item} actions={actions} />}>
+    <Screen
+      layout="edgeToEdge"
+      footer={<EntryFooter item={item} actions={actions} />}>
       {picture}
       <Column gap="xxl" style={styles.content}>
         <Column gap="md">

@@ -11,11 +11,16 @@ import {ButtonRow} from '../generic/ButtonRow';
 import type {EntryActionProps} from './use-entry-actions';
 
 /** Null during a version conflict, whose two choices are shown together in its notice. */
-function usePrimaryButton({item, actions}: EntryActionProps): ButtonProps | null {
+function usePrimaryButton({
+  item,
+  actions,
+}: EntryActionProps): ButtonProps | null {
   const {t} = useTranslation(undefined, {keyPrefix: 'logbook'});
   if (item.canEdit) {
     const editKey = item.kind === 'record' ? 'editRecord' : 'editSurvey';
-    const label = t(`actions.${item.badge === 'draft' ? 'editDraft' : editKey}`);
+    const label = t(
+      `actions.${item.badge === 'draft' ? 'editDraft' : editKey}`,
+    );
     return {icon: PencilLine, label, onPress: actions.editEntry};
   }
   if (item.badge === 'queued') {
@@ -23,7 +28,11 @@ function usePrimaryButton({item, actions}: EntryActionProps): ButtonProps | null
   }
   return item.conflict === 'version_conflict'
     ? null
-    : {icon: Copy, label: t('actions.copyAsDraft'), onPress: actions.copyAsDraft};
+    : {
+        icon: Copy,
+        label: t('actions.copyAsDraft'),
+        onPress: actions.copyAsDraft,
+      };
 }
 
 export function EntryFooter(props: EntryActionProps): ReactElement {

@@ -26,7 +26,9 @@ export function EntryLocation({item}: {item: LogbookItem}): ReactElement {
             </AppText>
             {item.accuracyM !== null && (
               <AppText variant="small" color="muted">
-                {t('logbook.detail.accuracy', {distance: formatMeasurement(item.accuracyM, 'm', 0)})}
+                {t('logbook.detail.accuracy', {
+                  distance: formatMeasurement(item.accuracyM, 'm', 0),
+                })}
               </AppText>
             )}
           </Row>

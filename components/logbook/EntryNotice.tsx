@@ -13,7 +13,10 @@ import {ProblemNotice} from './ProblemNotice';
 import type {EntryActionProps} from './use-entry-actions';
 
 /** Explains a state that needs more than its badge, and offers that state's own actions. */
-export function EntryNotice({item, actions}: EntryActionProps): ReactElement | null {
+export function EntryNotice({
+  item,
+  actions,
+}: EntryActionProps): ReactElement | null {
   const {t} = useTranslation();
   const problem = getProblem(item);
   const reason = getRejectReason(item);
@@ -23,7 +26,11 @@ export function EntryNotice({item, actions}: EntryActionProps): ReactElement | n
   if (reason !== null) {
     return (
       <Column gap="sm">
-        <Banner tone="danger" icon={CircleX} message={t('logbook.reason', {reason})} />
+        <Banner
+          tone="danger"
+          icon={CircleX}
+          message={t('logbook.reason', {reason})}
+        />
         <AppText variant="small" color="muted">
           {t('logbook.detail.rejected')}
         </AppText>
@@ -34,14 +41,25 @@ export function EntryNotice({item, actions}: EntryActionProps): ReactElement | n
     return (
       <Banner icon={Clock} message={t('logbook.detail.queued')}>
         {item.canReturnToDraft && (
-          <Button variant="text" label={t('logbook.actions.returnToDraft')} onPress={actions.returnToDraft} />
+          <Button
+            variant="text"
+            label={t('logbook.actions.returnToDraft')}
+            onPress={actions.returnToDraft}
+          />
         )}
       </Banner>
     );
   }
   return item.badge === 'draft' && item.isOnServer ? (
-    <Banner tone="primary" icon={PencilLine} message={t('logbook.detail.unsentEdit')}>
-      <Button variant="text" label={t('logbook.actions.discardChanges')} onPress={actions.discardMyChanges} />
+    <Banner
+      tone="primary"
+      icon={PencilLine}
+      message={t('logbook.detail.unsentEdit')}>
+      <Button
+        variant="text"
+        label={t('logbook.actions.discardChanges')}
+        onPress={actions.discardMyChanges}
+      />
     </Banner>
   ) : null;
 }

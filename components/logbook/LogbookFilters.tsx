@@ -21,7 +21,10 @@ interface LogbookFiltersProps {
   onChange: (query: LogbookQuery) => void;
 }
 
-export function LogbookFilters({query, onChange}: LogbookFiltersProps): ReactElement {
+export function LogbookFilters({
+  query,
+  onChange,
+}: LogbookFiltersProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -46,7 +49,9 @@ export function LogbookFilters({query, onChange}: LogbookFiltersProps): ReactEle
         <IconButton
           icon={MapIcon}
           label={t('logbook.map.open')}
-          onPress={() => navigation.navigate('LogbookMap', {projectId: query.projectId})}
+          onPress={() =>
+            navigation.navigate('LogbookMap', {projectId: query.projectId})
+          }
           style={styles.button}
         />
       </Row>
@@ -56,7 +61,10 @@ export function LogbookFilters({query, onChange}: LogbookFiltersProps): ReactEle
       />
       <OptionSheet
         label={t('logbook.sort.title')}
-        options={SORT_ORDERS.map(value => ({value, label: t(`logbook.sort.${value}`)}))}
+        options={SORT_ORDERS.map(value => ({
+          value,
+          label: t(`logbook.sort.${value}`),
+        }))}
         value={query.sortOrder}
         onChange={sortOrder => onChange({...query, sortOrder})}
         isVisible={isSortSheetVisible}

@@ -28,24 +28,37 @@ interface LogbookListProps {
   emptyState: ReactElement;
 }
 
-function useListEntries(items: LogbookItem[], sortOrder: SortOrder): ListEntry[] {
+function useListEntries(
+  items: LogbookItem[],
+  sortOrder: SortOrder,
+): ListEntry[] {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   return useMemo(() => {
     if (sortOrder === 'newest' || sortOrder === 'oldest') {
       return groupByMonth(items).flatMap((group): ListEntry[] => [
-        {kind: 'heading', id: group.month, title: formatDate(group.month, 'monthYear')},
+        {
+          kind: 'heading',
+          id: group.month,
+          title: formatDate(group.month, 'monthYear'),
+        },
         ...group.items,
       ]);
     }
     const title = t(`logbook.sort.${sortOrder}`);
-    return items.length > 0 ? [{kind: 'heading', id: sortOrder, title}, ...items] : [];
+    return items.length > 0
+      ? [{kind: 'heading', id: sortOrder, title}, ...items]
+      : [];
   }, [formatDate, items, sortOrder, t]);
 }
 
 function renderEntry({item}: ListRenderItemInfo<ListEntry>): ReactElement {
   return item.kind === 'heading' ? (
-    <AppText role="heading" variant="label" color="primary" style={styles.heading}>
+    <AppText
+      role="heading"
+      variant="label"
+      color="primary"
+      style={styles.heading}>
       {item.title}
     </AppText>
   ) : (

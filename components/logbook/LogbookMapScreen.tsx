@@ -5,7 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import type {LogbookQuery} from '../../models/logbook-query';
-import {createLogbookPoints, findEnclosingViewport} from '../../models/logbook-map';
+import {
+  createLogbookPoints,
+  findEnclosingViewport,
+} from '../../models/logbook-map';
 import type {LogbookPoint} from '../../models/logbook-map';
 import {createViewport} from '../../models/viewport';
 import {useLogbookItems} from '../../store/hooks';
@@ -30,16 +33,20 @@ function FindsMap({points}: {points: LogbookPoint[]}): ReactElement {
   const {t} = useTranslation();
   const fallbackPosition = useFallbackPosition();
   const [initialViewport] = useState(
-    () => findEnclosingViewport(points) ?? createViewport(fallbackPosition, FALLBACK_SPAN_KM),
+    () =>
+      findEnclosingViewport(points) ??
+      createViewport(fallbackPosition, FALLBACK_SPAN_KM),
   );
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
-  const isSelected = ({item}: LogbookPoint): boolean => selectedIds.has(item.id);
+  const isSelected = ({item}: LogbookPoint): boolean =>
+    selectedIds.has(item.id);
   const selectedPoints = points.filter(isSelected);
   const {mapProps} = useClusteredMap({
     points,
     initialViewport,
     isSelected,
-    onSelect: pinPoints => setSelectedIds(new Set(pinPoints.map(({item}) => item.id))),
+    onSelect: pinPoints =>
+      setSelectedIds(new Set(pinPoints.map(({item}) => item.id))),
     getLabel: ({recordCount}) => t('logbook.map.marker', {count: recordCount}),
   });
   return (
@@ -69,7 +76,10 @@ function FindsMap({points}: {points: LogbookPoint[]}): ReactElement {
   );
 }
 
-export function LogbookMapScreen({navigation, route}: ScreenProps<'LogbookMap'>): ReactElement {
+export function LogbookMapScreen({
+  navigation,
+  route,
+}: ScreenProps<'LogbookMap'>): ReactElement {
   const {projectId} = route.params;
   const {t} = useTranslation();
   const query = useMemo(
@@ -82,7 +92,10 @@ export function LogbookMapScreen({navigation, route}: ScreenProps<'LogbookMap'>)
     <Screen layout="fixed">
       <Column gap="xs" style={styles.header}>
         <ScreenTitle title={t('logbook.map.title')} count={points.length} />
-        <ProjectChips value={projectId} onChange={id => navigation.setParams({projectId: id})} />
+        <ProjectChips
+          value={projectId}
+          onChange={id => navigation.setParams({projectId: id})}
+        />
       </Column>
       <FindsMap key={projectId} points={points} />
     </Screen>
@@ -99,5 +112,10 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
     paddingBottom: spacing.xxxl + spacing.xs,
   },
-  selection: {borderRadius: radii.panel, maxHeight: '50%', minHeight: 88, paddingVertical: 2},
+  selection: {
+    borderRadius: radii.panel,
+    maxHeight: '50%',
+    minHeight: 88,
+    paddingVertical: 2,
+  },
 });

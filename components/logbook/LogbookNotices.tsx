@@ -20,13 +20,20 @@ export function LogbookNotices({hasItems}: {hasItems: boolean}): ReactElement {
   return (
     <>
       {unreadableCount > 0 && (
-        <Banner icon={TriangleAlert} message={t('logbook.unreadable', {count: unreadableCount})} />
+        <Banner
+          icon={TriangleAlert}
+          message={t('logbook.unreadable', {count: unreadableCount})}
+        />
       )}
-      {hasItems && (status === 'feed_failed' || status === 'storage_failed') && (
-        <Banner icon={CloudOff} message={t('logbook.refreshFailed')} />
-      )}
+      {hasItems &&
+        (status === 'feed_failed' || status === 'storage_failed') && (
+          <Banner icon={CloudOff} message={t('logbook.refreshFailed')} />
+        )}
       {hasItems && status === 'signed_out' && (
-        <Banner tone="primary" icon={LogIn} message={t('logbook.signedOut.drafts')}>
+        <Banner
+          tone="primary"
+          icon={LogIn}
+          message={t('logbook.signedOut.drafts')}>
           <Button
             variant="text"
             label={t('onboarding.signIn')}

@@ -4,7 +4,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {LogbookItem, RecordItem, SurveyItem} from '../../models/logbook-item';
+import type {
+  LogbookItem,
+  RecordItem,
+  SurveyItem,
+} from '../../models/logbook-item';
 import {getProblem, getRejectReason} from '../../models/logbook-status';
 import {createThemedStyles, radii} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
@@ -14,7 +18,10 @@ import {ProjectLabel} from '../generic/ProjectLabel';
 import {RecordThumbnail} from '../generic/RecordThumbnail';
 import {Row} from '../generic/Row';
 import {StateBadge} from '../generic/StateBadge';
-import {useFormatters, useRelativeDateFormatter} from '../generic/use-formatters';
+import {
+  useFormatters,
+  useRelativeDateFormatter,
+} from '../generic/use-formatters';
 import {useRecordName} from '../generic/use-record-name';
 import {useOpenItem} from './use-open-item';
 
@@ -93,7 +100,9 @@ function SurveyRow({item, ...rowProps}: RowProps<SurveyItem>): ReactElement {
         <StateBadge state={item.badge} />
         <ProjectLabel
           projectId="eggcase"
-          label={item.foundNothing ? t('logbook.survey.foundNothing') : undefined}
+          label={
+            item.foundNothing ? t('logbook.survey.foundNothing') : undefined
+          }
         />
       </Row>
       <ProblemText item={item} />
@@ -119,7 +128,6 @@ export const LogbookRow = memo(ItemRow);
 
 const useStyles = createThemedStyles(({tints}) => ({
   surveyTile: {
-
     alignItems: 'center',
     backgroundColor: tints.eggcase,
     borderRadius: radii.input,

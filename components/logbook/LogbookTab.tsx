@@ -29,7 +29,11 @@ function NoMatches({onClear}: {onClear: () => void}): ReactElement {
       scene="empty-sea"
       title={t('logbook.noMatch.title')}
       message={t('logbook.noMatch.message')}>
-      <Button variant="outline" label={t('logbook.noMatch.clear')} onPress={onClear} />
+      <Button
+        variant="outline"
+        label={t('logbook.noMatch.clear')}
+        onPress={onClear}
+      />
     </EmptyState>
   );
 }
@@ -49,7 +53,13 @@ export function LogbookTab(): ReactElement {
       <ScreenTitle
         title={t('common.tabs.logbook')}
         count={hasItems ? matchingItems.length : undefined}>
-        {hasItems && <Button icon={Plus} label={t('projects.record')} onPress={startRecord} />}
+        {hasItems && (
+          <Button
+            icon={Plus}
+            label={t('projects.record')}
+            onPress={startRecord}
+          />
+        )}
       </ScreenTitle>
       <LogbookNotices hasItems={hasItems} />
       {hasItems && <LogbookFilters query={query} onChange={setQuery} />}
@@ -62,7 +72,11 @@ export function LogbookTab(): ReactElement {
         sortOrder={appliedQuery.sortOrder}
         header={header}
         emptyState={
-          hasItems ? <NoMatches onClear={() => setQuery({...query, ...NO_FILTERS})} /> : <EmptyLogbook />
+          hasItems ? (
+            <NoMatches onClear={() => setQuery({...query, ...NO_FILTERS})} />
+          ) : (
+            <EmptyLogbook />
+          )
         }
       />
     </Screen>

@@ -27,7 +27,11 @@ export function MissingEntry(): ReactElement {
           scene="empty-sea"
           title={t('logbook.detail.missing.title')}
           message={t('logbook.detail.missing.message')}>
-          <Button variant="outline" label={t('common.close')} onPress={navigation.goBack} />
+          <Button
+            variant="outline"
+            label={t('common.close')}
+            onPress={navigation.goBack}
+          />
         </EmptyState>
       )}
     </Screen>

@@ -41,7 +41,13 @@ function Photo({photo}: {photo: LogbookPhoto}): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {fullSource && <Image source={fullSource} contentFit="cover" style={StyleSheet.absoluteFill} />}
+      {fullSource && (
+        <Image
+          source={fullSource}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </>
   );
 }
@@ -63,7 +69,9 @@ export function PhotoPager({photos}: {photos: LogbookPhoto[]}): ReactElement {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={({nativeEvent}) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}>
+        onScroll={({nativeEvent}) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }>
         {photos.map((photo, index) => (
           <Touchable
             key={photo.id}
@@ -79,12 +87,19 @@ export function PhotoPager({photos}: {photos: LogbookPhoto[]}): ReactElement {
         <Row gap="xs" style={styles.counter}>
           <Icon source={ImageIcon} size={14} color="onNavigation" />
           <AppText variant="caption" color="onNavigation">
-            {t('common.photos.position', {number: Math.min(pageIndex + 1, total), total})}
+            {t('common.photos.position', {
+              number: Math.min(pageIndex + 1, total),
+              total,
+            })}
           </AppText>
         </Row>
       )}
       {viewerIndex !== null && (
-        <PhotoViewer photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
       )}
     </View>
   );

@@ -20,7 +20,9 @@ function VersionChoice({item, actions}: EntryActionProps): ReactElement {
   const {t} = useTranslation();
   const {getDifferences} = useEntryValues();
   const differences =
-    item.kind === 'record' && item.serverRecord ? getDifferences(item, item.serverRecord) : [];
+    item.kind === 'record' && item.serverRecord
+      ? getDifferences(item, item.serverRecord)
+      : [];
   return (
     <>
       {differences.length > 0 && (
@@ -30,8 +32,14 @@ function VersionChoice({item, actions}: EntryActionProps): ReactElement {
         </Panel>
       )}
       <ButtonRow
-        secondary={{label: t('logbook.actions.keepTheirs'), onPress: actions.discardMyChanges}}
-        primary={{label: t('logbook.actions.sendMine'), onPress: actions.sendMyChanges}}
+        secondary={{
+          label: t('logbook.actions.keepTheirs'),
+          onPress: actions.discardMyChanges,
+        }}
+        primary={{
+          label: t('logbook.actions.sendMine'),
+          onPress: actions.sendMyChanges,
+        }}
       />
     </>
   );
@@ -46,7 +54,11 @@ function FlaggedPhotos({item, actions}: EntryActionProps): ReactElement {
           (photo, index) =>
             photo.uploadFailed && (
               <Row key={photo.id} gap="md" isWrapping>
-                <RecordThumbnail projectId={item.projectId} speciesId={null} photo={photo} />
+                <RecordThumbnail
+                  projectId={item.projectId}
+                  speciesId={null}
+                  photo={photo}
+                />
                 <Button
                   variant="dangerText"
                   icon={Trash}
@@ -60,7 +72,10 @@ function FlaggedPhotos({item, actions}: EntryActionProps): ReactElement {
   );
 }
 
-export function ProblemNotice({problem, ...actionProps}: EntryActionProps & {problem: ItemProblem}): ReactElement {
+export function ProblemNotice({
+  problem,
+  ...actionProps
+}: EntryActionProps & {problem: ItemProblem}): ReactElement {
   const {t} = useTranslation();
   return (
     <Column gap="md">

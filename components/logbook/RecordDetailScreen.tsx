@@ -13,8 +13,12 @@ import {RecordVisibility} from './RecordVisibility';
 import {SurveySection} from './SurveySection';
 import {useEntryValues} from './use-entry-values';
 
-export function RecordDetailScreen({route}: ScreenProps<'RecordDetail'>): ReactElement {
-  const item = useAppSelector(state => selectLogbookItem(state, route.params.entryId));
+export function RecordDetailScreen({
+  route,
+}: ScreenProps<'RecordDetail'>): ReactElement {
+  const item = useAppSelector(state =>
+    selectLogbookItem(state, route.params.entryId),
+  );
   const getRecordName = useRecordName();
   const {getRecordValues} = useEntryValues();
   if (item?.kind !== 'record') {

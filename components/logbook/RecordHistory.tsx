@@ -69,9 +69,18 @@ export function RecordHistory({record}: {record: FindRecord}): ReactElement {
 
   return (
     <Section title={t('logbook.history.title')}>
-      <HistoryRow action="submitted" text={t('logbook.history.submitted')} createdAt={record.createdAt} />
+      <HistoryRow
+        action="submitted"
+        text={t('logbook.history.submitted')}
+        createdAt={record.createdAt}
+      />
       {record.history.map((entry, index) => (
-        <HistoryRow key={index} action={entry.action} text={describeEntry(entry)} createdAt={entry.createdAt} />
+        <HistoryRow
+          key={index}
+          action={entry.action}
+          text={describeEntry(entry)}
+          createdAt={entry.createdAt}
+        />
       ))}
     </Section>
   );

@@ -4,7 +4,10 @@ import {StyleSheet} from 'react-native';
 import type {RecordItem} from '../../models/logbook-item';
 import {spacing} from '../../stylesheets';
 import {Illustration} from '../species-guide/Illustration';
-import {findAdultImage, findEggCaseImage} from '../species-guide/species-images';
+import {
+  findAdultImage,
+  findEggCaseImage,
+} from '../species-guide/species-images';
 import {PhotoPager} from './PhotoPager';
 
 const ILLUSTRATION_HEIGHT = 164;
@@ -18,13 +21,16 @@ export function RecordPicture({item}: {item: RecordItem}): ReactElement | null {
   if (speciesId === null) {
     return null;
   }
-  const eggCaseImage = projectId === 'eggcase' ? findEggCaseImage(speciesId) : undefined;
+  const eggCaseImage =
+    projectId === 'eggcase' ? findEggCaseImage(speciesId) : undefined;
   const image = eggCaseImage ?? findAdultImage(speciesId);
   return image ? (
     <Illustration
       source={image.full}
       height={ILLUSTRATION_HEIGHT}
-      background={eggCaseImage ? 'eggCaseImageBackground' : 'speciesImageBackground'}
+      background={
+        eggCaseImage ? 'eggCaseImageBackground' : 'speciesImageBackground'
+      }
       style={styles.illustration}
     />
   ) : null;

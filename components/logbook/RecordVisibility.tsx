@@ -27,7 +27,10 @@ export function RecordVisibility({item}: {item: RecordItem}): ReactElement {
   const visibility = getVisibility(item, isSuspended);
   return (
     <Section title={t('logbook.visibility.title')}>
-      <IconText {...VISIBILITY_APPEARANCES[visibility]} text={t(`logbook.visibility.${visibility}`)} />
+      <IconText
+        {...VISIBILITY_APPEARANCES[visibility]}
+        text={t(`logbook.visibility.${visibility}`)}
+      />
     </Section>
   );
 }

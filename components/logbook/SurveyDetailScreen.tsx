@@ -12,18 +12,29 @@ import {MissingEntry} from './MissingEntry';
 import {SurveySection} from './SurveySection';
 import {useEntryValues} from './use-entry-values';
 
-export function SurveyDetailScreen({route}: ScreenProps<'SurveyDetail'>): ReactElement {
+export function SurveyDetailScreen({
+  route,
+}: ScreenProps<'SurveyDetail'>): ReactElement {
   const {t} = useTranslation();
-  const item = useAppSelector(state => selectLogbookItem(state, route.params.entryId));
+  const item = useAppSelector(state =>
+    selectLogbookItem(state, route.params.entryId),
+  );
   const {getSurveyValues} = useEntryValues();
   if (item?.kind !== 'survey') {
     return <MissingEntry />;
   }
   return (
-    <EntryDetail item={item} title={t('logbook.survey.title')} values={getSurveyValues(item)}>
+    <EntryDetail
+      item={item}
+      title={t('logbook.survey.title')}
+      values={getSurveyValues(item)}>
       {item.foundNothing && (
         <Section title={t('logbook.survey.foundNothing')}>
-          <IconText tone="eggcase" icon={SearchX} text={t('projects.foundNothingHint')} />
+          <IconText
+            tone="eggcase"
+            icon={SearchX}
+            text={t('projects.foundNothingHint')}
+          />
         </Section>
       )}
       <SurveySection item={item} />

@@ -5,8 +5,16 @@ import {SurveyDetailScreen} from './SurveyDetailScreen';
 
 export const logbookScreens = (
   <>
-    <RootStack.Screen name="RecordDetail" getId={({params}) => params.entryId} getComponent={() => RecordDetailScreen} />
-    <RootStack.Screen name="SurveyDetail" getId={({params}) => params.entryId} getComponent={() => SurveyDetailScreen} />
+    <RootStack.Screen
+      name="RecordDetail"
+      getId={({params}) => params.entryId}
+      getComponent={() => RecordDetailScreen}
+    />
+    <RootStack.Screen
+      name="SurveyDetail"
+      getId={({params}) => params.entryId}
+      getComponent={() => SurveyDetailScreen}
+    />
     <RootStack.Screen name="LogbookMap" getComponent={() => LogbookMapScreen} />
   </>
 );

@@ -59,12 +59,21 @@ export function useEntryActions(item: LogbookItem): EntryActions {
   const isRecord = item.kind === 'record';
   const formRoute = isRecord ? 'RecordForm' : 'SurveyForm';
 
-  function confirmAction(name: keyof typeof logbook.dialogs, variant?: ButtonVariant): Promise<boolean> {
-    return requestConfirmation(t(`logbook.dialogs.${name}`, {returnObjects: true}), variant);
+  function confirmAction(
+    name: keyof typeof logbook.dialogs,
+    variant?: ButtonVariant,
+  ): Promise<boolean> {
+    return requestConfirmation(
+      t(`logbook.dialogs.${name}`, {returnObjects: true}),
+      variant,
+    );
   }
 
   async function editEntry(): Promise<void> {
-    if (item.badge !== 'verified' || (await confirmAction('editVerified', 'accent'))) {
+    if (
+      item.badge !== 'verified' ||
+      (await confirmAction('editVerified', 'accent'))
+    ) {
       navigation.navigate(formRoute, {entryId: id});
     }
   }
@@ -83,8 +92,12 @@ export function useEntryActions(item: LogbookItem): EntryActions {
   }
 
   async function copyAsDraft(): Promise<void> {
-    const hasServerPhoto = isRecord && item.photos.some(photo => photo.relativePath === null);
-    if (!hasServerPhoto || (await confirmAction('copyWithoutPhotos', 'accent'))) {
+    const hasServerPhoto =
+      isRecord && item.photos.some(photo => photo.relativePath === null);
+    if (
+      !hasServerPhoto ||
+      (await confirmAction('copyWithoutPhotos', 'accent'))
+    ) {
       const entryId = await records.copyAsDraft(id);
       navigation.dispatch(StackActions.replace(formRoute, {entryId}));
     }

@@ -17,7 +17,10 @@ export function useLogbookSearch(
   const searchItems = useMemo(() => {
     const getNames = (item: LogbookItem): string[] =>
       item.kind === 'record'
-        ? [getRecordName(item), findSpecies(item.speciesId)?.scientificName ?? '']
+        ? [
+            getRecordName(item),
+            findSpecies(item.speciesId)?.scientificName ?? '',
+          ]
         : [
             t('logbook.survey.title'),
             item.foundNothing ? t('logbook.survey.foundNothing') : '',

@@ -1,6 +1,9 @@
 import type {RootState} from '../../store';
 import {useAppSelector} from '../../store/hooks';
-import {selectFeedStatus, selectLoadStatus} from '../../store/logbook-selectors';
+import {
+  selectFeedStatus,
+  selectLoadStatus,
+} from '../../store/logbook-selectors';
 import {selectIsConnected, selectUser} from '../../store/selectors';
 
 export type LogbookStatus =
@@ -15,7 +18,9 @@ function selectLogbookStatus(state: RootState): LogbookStatus {
     return 'signed_out';
   }
   // Offline, the stored logbook is all there is, and the sync banner says why.
-  const feedStatus = selectIsConnected(state) ? selectFeedStatus(state) : 'idle';
+  const feedStatus = selectIsConnected(state)
+    ? selectFeedStatus(state)
+    : 'idle';
   if (feedStatus === 'idle') {
     return 'loaded';
   }

@@ -29,7 +29,11 @@ export function AccountActions(): ReactElement {
           confirm: t('profile.signOut.confirmUnsent'),
         })
       : requestConfirmation(
-          {title, message: t('profile.signOut.message'), confirm: t('profile.signOut.confirm')},
+          {
+            title,
+            message: t('profile.signOut.message'),
+            confirm: t('profile.signOut.confirm'),
+          },
           'accent',
         );
   }
@@ -44,7 +48,12 @@ export function AccountActions(): ReactElement {
 
   return (
     <Row gap="lg" isJustified isWrapping>
-      <Button variant="text" icon={LogOut} label={t('profile.signOut.label')} onPress={signOut} />
+      <Button
+        variant="text"
+        icon={LogOut}
+        label={t('profile.signOut.label')}
+        onPress={signOut}
+      />
       <Button
         variant="dangerText"
         label={t('profile.deletion.title')}

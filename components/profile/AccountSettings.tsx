@@ -21,10 +21,16 @@ function ShowAliasSwitch({user}: {user: User}): ReactElement {
   function saveShowAlias(showAlias: boolean): void {
     const {contactEmail} = user;
     setStatus('saving');
-    auth.updateProfile({...createProfileFormValues(user), contactEmail, showAlias}).then(
-      () => setStatus('idle'),
-      () => setStatus('failed'),
-    );
+    auth
+      .updateProfile({
+        ...createProfileFormValues(user),
+        contactEmail,
+        showAlias,
+      })
+      .then(
+        () => setStatus('idle'),
+        () => setStatus('failed'),
+      );
   }
 
   return (
@@ -36,7 +42,9 @@ function ShowAliasSwitch({user}: {user: User}): ReactElement {
         onChange={saveShowAlias}
       />
       <Column gap="sm">
-        {status === 'failed' && <FieldError message={t('onboarding.fields.saveFailed')} />}
+        {status === 'failed' && (
+          <FieldError message={t('onboarding.fields.saveFailed')} />
+        )}
         <Divider />
       </Column>
     </>

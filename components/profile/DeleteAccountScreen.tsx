@@ -26,7 +26,9 @@ const RECORD_CHOICES = ['keep', 'delete'] as const;
 
 type RecordChoice = (typeof RECORD_CHOICES)[number];
 
-export function DeleteAccountScreen({navigation}: ScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>): ReactElement {
   const {t} = useTranslation(undefined, {keyPrefix: 'profile.deletion'});
   const {auth} = useServices();
   const requestConfirmation = useConfirmation();

@@ -57,7 +57,9 @@ export function DeviceSettings(): ReactElement {
         options={UNIT_SYSTEMS.map(value => ({
           value,
           label: t(`profile.units.${value}`),
-          description: EXAMPLE_UNITS.map(unit => getDisplayUnit(unit, value)).join(', '),
+          description: EXAMPLE_UNITS.map(unit =>
+            getDisplayUnit(unit, value),
+          ).join(', '),
         }))}
         value={units}
         onChange={value => settings.updateSettings({units: value})}

@@ -28,7 +28,9 @@ function ProfileEditor({user}: {user: User}): ReactElement {
   });
 
   usePreventRemove(form.isDirty && !isSaved, async ({data}) => {
-    if (await requestConfirmation(t('profile.discard', {returnObjects: true}))) {
+    if (
+      await requestConfirmation(t('profile.discard', {returnObjects: true}))
+    ) {
       navigation.dispatch(data.action);
     }
   });
@@ -42,8 +44,16 @@ function ProfileEditor({user}: {user: User}): ReactElement {
 
   const footer = (
     <>
-      <FieldError message={form.hasSaveFailed ? t('onboarding.fields.saveFailed') : undefined} />
-      <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.saveProfile} />
+      <FieldError
+        message={
+          form.hasSaveFailed ? t('onboarding.fields.saveFailed') : undefined
+        }
+      />
+      <Button
+        label={t('common.save')}
+        isBusy={form.isSaving}
+        onPress={form.saveProfile}
+      />
     </>
   );
   return (

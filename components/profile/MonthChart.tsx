@@ -23,14 +23,22 @@ interface MonthBarProps extends MonthTotal {
   isCurrent: boolean;
 }
 
-function MonthBar({month, recordCount, maxCount, isCurrent}: MonthBarProps): ReactElement {
+function MonthBar({
+  month,
+  recordCount,
+  maxCount,
+  isCurrent,
+}: MonthBarProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatDate} = useFormatters();
   const height =
     recordCount === 0
       ? EMPTY_BAR_HEIGHT
-      : Math.max(MIN_BAR_HEIGHT, Math.round((MAX_BAR_HEIGHT * recordCount) / maxCount));
+      : Math.max(
+          MIN_BAR_HEIGHT,
+          Math.round((MAX_BAR_HEIGHT * recordCount) / maxCount),
+        );
   return (
     <View
       accessible
@@ -41,7 +49,12 @@ function MonthBar({month, recordCount, maxCount, isCurrent}: MonthBarProps): Rea
       })}
       style={styles.month}>
       {recordCount > 0 && (
-        <AppText variant="caption" font="bold" allowFontScaling={false} isCentered style={styles.count}>
+        <AppText
+          variant="caption"
+          font="bold"
+          allowFontScaling={false}
+          isCentered
+          style={styles.count}>
           {recordCount}
         </AppText>
       )}
@@ -67,7 +80,11 @@ function MonthBar({month, recordCount, maxCount, isCurrent}: MonthBarProps): Rea
 }
 
 /** `monthTotals` is ordered oldest first and ends with the current month. */
-export function MonthChart({monthTotals}: {monthTotals: MonthTotal[]}): ReactElement {
+export function MonthChart({
+  monthTotals,
+}: {
+  monthTotals: MonthTotal[];
+}): ReactElement {
   const {t} = useTranslation();
   const maxCount = Math.max(...monthTotals.map(total => total.recordCount));
   return (

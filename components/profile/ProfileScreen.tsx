@@ -54,7 +54,10 @@ function SignedOutProfile(): ReactElement {
       </Row>
       <Panel>
         <AppText>{t('profile.signedOut')}</AppText>
-        <Button label={t('onboarding.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          label={t('onboarding.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </Panel>
       <SettingsSections user={null} />
     </>
@@ -89,5 +92,9 @@ function SignedInProfile({user}: {user: User}): ReactElement {
 
 export function ProfileScreen(): ReactElement {
   const user = useAppSelector(selectUser);
-  return <Screen>{user ? <SignedInProfile user={user} /> : <SignedOutProfile />}</Screen>;
+  return (
+    <Screen>
+      {user ? <SignedInProfile user={user} /> : <SignedOutProfile />}
+    </Screen>
+  );
 }

@@ -22,20 +22,33 @@ interface ProjectTotalProps {
   maxCount: number;
 }
 
-function ProjectTotal({projectId, count, maxCount}: ProjectTotalProps): ReactElement {
+function ProjectTotal({
+  projectId,
+  count,
+  maxCount,
+}: ProjectTotalProps): ReactElement {
   const {t} = useTranslation();
   const {tints} = useTheme();
   const {formatNumber} = useFormatters();
   const isCompact = useIsCompact();
   const name = t(`projects.${projectId}.name`);
   return (
-    <Row accessible role="group" aria-label={t('profile.namedCount', {name, count})} isWrapping>
+    <Row
+      accessible
+      role="group"
+      aria-label={t('profile.namedCount', {name, count})}
+      isWrapping>
       <Row style={isCompact ? styles.fullWidthName : styles.name}>
         <Icon source={projectIcons[projectId]} color={projectId} />
         <AppText variant="label">{name}</AppText>
       </Row>
       <View aria-hidden style={styles.bar}>
-        <ProgressBar label={name} value={count} max={maxCount} color={projectId} />
+        <ProgressBar
+          label={name}
+          value={count}
+          max={maxCount}
+          color={projectId}
+        />
       </View>
       <View style={[styles.count, {backgroundColor: tints[projectId]}]}>
         <AppText variant="caption" font="bold" color={projectId} isCentered>

@@ -6,7 +6,13 @@ import {ProfileScreen} from './ProfileScreen';
 export const profileScreens = (
   <>
     <RootStack.Screen name="Profile" getComponent={() => ProfileScreen} />
-    <RootStack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
-    <RootStack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+    <RootStack.Screen
+      name="EditProfile"
+      getComponent={() => EditProfileScreen}
+    />
+    <RootStack.Screen
+      name="DeleteAccount"
+      getComponent={() => DeleteAccountScreen}
+    />
   </>
 );

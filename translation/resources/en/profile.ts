@@ -1,8 +1,7 @@
 export const profile = {
   edit: 'Edit profile',
   saved: 'Profile saved',
-  signedOut:
-    'Sign in to submit finds, keep a logbook and collect shark cards.',
+  signedOut: 'Sign in to submit finds, keep a logbook and collect shark cards.',
   suspended: {
     title: 'Your account is suspended.',
     message:
@@ -54,7 +53,8 @@ export const profile = {
       label: 'Delete my records',
       description:
         'They leave the community map and future research data. Copies already published can’t be recalled.',
-      warning: 'Your account, your photos and all your records will be deleted.',
+      warning:
+        'Your account, your photos and all your records will be deleted.',
     },
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
