@@ -1,6 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Plus from 'lucide-react-native/icons/plus';
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,13 +6,11 @@ import {useTranslation} from 'react-i18next';
 import type {LogbookItem} from '../../models/logbook-item';
 import {findRelatedItems} from '../../models/logbook-status';
 import {useLogbookItems} from '../../store/hooks';
-import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
 import {Section} from '../generic/Section';
-import {useSearchActions} from '../record-form/use-search-actions';
 import {LogbookRow} from './LogbookRow';
 
-/** The other entries of the survey that `item` belongs to, and the ways to add to it. */
+/** The other entries of the survey that `item` belongs to. */
 export function SurveySection({
   item,
 }: {
@@ -26,8 +22,7 @@ export function SurveySection({
     () => findRelatedItems(item, items),
     [item, items],
   );
-  const searchActions = useSearchActions(item);
-  if (relatedItems.length === 0 && searchActions === null) {
+  if (relatedItems.length === 0) {
     return null;
   }
   return (
@@ -42,22 +37,6 @@ export function SurveySection({
           <LogbookRow key={relatedItem.id} item={relatedItem} />
         ))}
       </Column>
-      {searchActions && (
-        <Button
-          variant="tonal"
-          icon={Plus}
-          label={t('recordForm.result.addSpecies')}
-          onPress={searchActions.addSpecies}
-        />
-      )}
-      {searchActions?.hasSurvey === false && (
-        <Button
-          variant="tonal"
-          icon={Footprints}
-          label={t('logbook.survey.addDetails')}
-          onPress={searchActions.openSurvey}
-        />
-      )}
     </Section>
   );
 }

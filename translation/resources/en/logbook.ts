@@ -126,7 +126,6 @@ export const logbook = {
     searchers: 'Searchers',
     finds: 'Finds from this search',
     related: 'From the same search',
-    addDetails: 'Add survey details',
   },
   actions: {
     editRecord: 'Edit record',
