@@ -1,0 +1,29 @@
+//! The HTTP API, background jobs and command line of Strandline.
+
+pub mod auth;
+pub mod cards;
+pub mod catalog;
+pub mod cli;
+pub mod community;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod events;
+pub mod export;
+pub mod health;
+pub mod http;
+pub mod jobs;
+pub mod mail;
+pub mod moderation;
+pub mod observation;
+pub mod operator;
+pub mod photos;
+pub mod records;
+pub mod routes;
+pub mod startup;
+pub mod state;
+pub mod surveys;
+pub mod sync;
+pub mod users;
+pub mod validation;
+pub mod verification;

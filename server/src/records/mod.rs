@@ -1,0 +1,13 @@
+//! Records of finds: validation, storage and the recorder's routes.
+
+mod changes;
+mod input;
+mod model;
+mod queries;
+mod routes;
+mod writes;
+
+pub use changes::{finish_record_update, lock_record};
+pub use model::{Details, FindRecord, HistoryAction, HistoryEntry, RecordState, SpeciesConfidence};
+pub use queries::{load_record, load_records};
+pub use routes::configure_routes;

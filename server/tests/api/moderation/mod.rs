@@ -1,0 +1,1 @@
+//! Abuse reports, removal from public view and suspension.

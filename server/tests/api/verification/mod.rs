@@ -1,0 +1,1 @@
+//! The verification queue and verifiers' decisions.
