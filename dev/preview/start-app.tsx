@@ -1,6 +1,7 @@
 import './simulator/screen.css';
 
 import type {Root} from 'react-dom/client';
+import {Linking} from 'react-native';
 
 import {App} from '../../App';
 import {browserAdapters} from './adapters';
@@ -16,7 +17,7 @@ import {
 } from './simulator/settings-store';
 import {SystemOverlay} from './simulator/SystemOverlay';
 
-export function startApp(root: Root): void {
+function startDeviceSimulation(): void {
   const {fontScale, hasMapsKey} = getSettings();
   subscribeToSettings(() => {
     const settings = getSettings();
@@ -30,13 +31,21 @@ export function startApp(root: Root): void {
   window.updateDeviceSettings = updateSettings;
   applyFontScale(fontScale);
   void followBrowserLocation();
+  // react-native-web lacks this method. The simulated user grants both permissions there.
+  Linking.openSettings = async () =>
+    updateSettings({isCameraPermitted: true, isLocationPermitted: true});
+}
 
+export function startApp(root: Root): void {
+  startDeviceSimulation();
   root.render(
     <>
       <App
         adapters={browserAdapters}
         platformComponents={
-          hasMapsKey ? browserComponents : {...browserComponents, Map: null}
+          getSettings().hasMapsKey
+            ? browserComponents
+            : {...browserComponents, Map: null}
         }
         config={{apiBaseUrl: `${location.origin}/api`}}
       />
