@@ -78,9 +78,9 @@ function createRecordItem(
   photos: FormPhoto[],
 ): RecordItem {
   return {
+    kind: 'record',
     ...content,
     ...getStatus(entry),
-    kind: 'record',
     photos: photos.map(photo => ({
       ...photo,
       uploadFailed: isPhotoFlagged(entry, photo.id),
@@ -90,7 +90,7 @@ function createRecordItem(
 }
 
 function createSurveyItem(entry: Entry, content: SurveyContent): SurveyItem {
-  return {...content, ...getStatus(entry), kind: 'survey'};
+  return {kind: 'survey', ...content, ...getStatus(entry)};
 }
 
 /** Returns null for an entry whose deletion is queued. */

@@ -131,6 +131,14 @@ function createRecordSchema(projectId: ProjectId): z.ZodType {
   });
 }
 
+const recordSchemas: Partial<Record<ProjectId, z.ZodType>> = {};
+
+// Building a schema takes milliseconds, and a form with errors validates on every keystroke.
+function getRecordSchema(projectId: ProjectId): z.ZodType {
+  recordSchemas[projectId] ??= createRecordSchema(projectId);
+  return recordSchemas[projectId];
+}
+
 export function keepFirstErrorPerField(
   errors: ValidationError[],
 ): ValidationError[] {
@@ -165,7 +173,7 @@ function validateGroupSize({
 
 export function validateRecordInput(input: UncheckedRecord): ValidationError[] {
   return keepFirstErrorPerField([
-    ...collectErrors(createRecordSchema(input.projectId), input),
+    ...collectErrors(getRecordSchema(input.projectId), input),
     ...validatePosition(input),
     ...validateGroupSize(input),
   ]);

@@ -10,8 +10,9 @@ import type {
   PhotoSize,
 } from '../services/photo-service';
 import type {AppDispatch, RootState} from '.';
-import {selectLogbookItems} from './logbook-selectors';
+import {selectLoadStatus, selectLogbookItems} from './logbook-selectors';
 
+const NO_ITEMS: LogbookItem[] = [];
 const NO_SOURCES: PhotoImageSource[] = [];
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -28,14 +29,17 @@ export function useServices(): Services {
 }
 
 /**
- * Every logbook item, unordered. While `isVisible` is false it keeps the last list, so that
- * a mounted but hidden tab adds nothing to the cost of a save.
+ * Every logbook item, unordered; empty until the last batch has loaded. While `isVisible` is
+ * false it keeps the last list, so that a mounted but hidden tab adds nothing to the cost of a save.
  */
 export function useLogbookItems(isVisible: boolean): LogbookItem[] {
-  const currentItems = useAppSelector(state =>
-    isVisible ? selectLogbookItems(state) : null,
-  );
-  const [lastItems, setLastItems] = useState(currentItems ?? []);
+  const currentItems = useAppSelector(state => {
+    if (selectLoadStatus(state) === 'loading') {
+      return NO_ITEMS;
+    }
+    return isVisible ? selectLogbookItems(state) : null;
+  });
+  const [lastItems, setLastItems] = useState(currentItems ?? NO_ITEMS);
   if (currentItems !== null && currentItems !== lastItems) {
     setLastItems(currentItems);
   }

@@ -34,6 +34,12 @@ export class AppProcess {
     this.remainingCallCount = Math.min(this.remainingCallCount, callCount);
   }
 
+  cancelKill() {
+    if (!this.isKilled) {
+      this.remainingCallCount = Infinity;
+    }
+  }
+
   private wrapAdapter(adapter: object) {
     return new Proxy(adapter, {
       get: (target, methodName) => {

@@ -108,6 +108,14 @@ export class FakeLogbook {
     return {status: 204};
   }
 
+  /** What the real server does after seven days. */
+  purgeUnclaimedPhotos() {
+    this.photoIds.clear();
+    this.getRecords()
+      .flatMap(record => record.photoIds)
+      .forEach(photoId => this.photoIds.add(photoId));
+  }
+
   listChanges(cursor: number, pageSize: number): ChangePage {
     const end = Math.min(cursor + pageSize, this.changedIds.length);
     const ids = [...new Set(this.changedIds.slice(cursor, end))];

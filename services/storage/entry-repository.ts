@@ -76,6 +76,7 @@ export function createEntryRepository(
       const keys = getUncachedKeys(ids);
       const texts = await readAvailableItems(storage, keys);
       cacheTexts(texts);
+      emit(ids);
       return keys.length - Object.keys(texts).length;
     });
   }
@@ -134,7 +135,6 @@ export function createEntryRepository(
           ids.slice(start, start + LOAD_BATCH_SIZE),
         );
       }
-      emit(ids);
       const unreadableIds = new Set([
         ...unreadableTexts.keys(),
         ...(await listKeySuffixes(storage, UNREADABLE_PREFIX)),
