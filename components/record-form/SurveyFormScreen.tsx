@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {LIMITS} from '../../models/catalog';
+import type {EntryForm} from '../../models/form-types';
+import type {FormService} from '../../services/form-service';
+import {useServices} from '../../store/hooks';
+import {AppText} from '../generic/AppText';
+import type {ScreenProps} from '../navigation/routes';
+import {CountField} from './fields/CountField';
+import {DurationField} from './fields/DurationField';
+import {FieldRow} from './fields/FieldRow';
+import {LocationField} from './fields/LocationField';
+import {NotesField} from './fields/NotesField';
+import {TimeField} from './fields/TimeField';
+import {FormLayout} from './FormLayout';
+import {MissingForm} from './MissingForm';
+import type {RecordFormRoutes} from './routes';
+import {useInitialForm} from './use-initial-form';
+
+function openSurveyForm(
+  forms: FormService,
+  params: RecordFormRoutes['SurveyForm'],
+): EntryForm | null {
+  if ('entryId' in params) {
+    return forms.openForm(params.entryId);
+  }
+  const {initialValues, surveyId} = params;
+  const unfinishedForm = surveyId ? forms.openForm(surveyId) : null;
+  return unfinishedForm ?? forms.createSurveyForm(initialValues, surveyId);
+}
+
+export function SurveyFormScreen({
+  route,
+}: ScreenProps<'SurveyForm'>): ReactElement {
+  const {t} = useTranslation();
+  const {forms} = useServices();
+  const form = useInitialForm(() => openSurveyForm(forms, route.params));
+  if (form?.kind !== 'survey') {
+    return <MissingForm />;
+  }
+  const {foundNothing} = form.values;
+  return (
+    <FormLayout
+      initialForm={form}
+      title={t(
+        `recordForm.survey.${foundNothing ? 'foundNothingTitle' : 'title'}`,
+      )}>
+      <AppText color="muted">
+        {t(
+          `recordForm.survey.${foundNothing ? 'foundNothingIntroduction' : 'introduction'}`,
+        )}
+      </AppText>
+      <DurationField />
+      <FieldRow>
+        <CountField
+          name="searcherCount"
+          label={t('recordForm.survey.searcherCount')}
+          min={1}
+          max={LIMITS.maxSearcherCount}
+        />
+        <TimeField />
+      </FieldRow>
+      <LocationField projectId="eggcase" />
+      <NotesField />
+    </FormLayout>
+  );
+}
