@@ -1,5 +1,5 @@
 // eslint-disable-next-line no-restricted-imports -- Types only, so models has no run-time dependency on services.
-import type {components} from '../services/api/schema.provisional';
+import type {components} from '../services/api/schema.generated';
 
 export type ApiSchemas = components['schemas'];
 

@@ -1,4 +1,4 @@
-import {createEntry, isQueuedSave, MAX_PHOTO_FAILURE_COUNT} from './entry';
+import {createEntry, MAX_PHOTO_FAILURE_COUNT} from './entry';
 import type {
   ConflictCode,
   Entry,
@@ -39,13 +39,9 @@ export function applyServerRecord(
   return isNewer ? {...entry, serverRecord} : entry;
 }
 
-/** An edit outlives its record, to be offered as a new draft. */
+/** Unacknowledged content outlives its record, to be offered as a new draft. */
 export function applyServerDeletion(entry: Entry | null): Entry | null {
-  const isDeliveredCreation =
-    isQueuedSave(entry) &&
-    entry.pendingChange.isSent &&
-    entry.pendingChange.baseVersion === null;
-  if (!entry?.draft || isDeliveredCreation) {
+  if (!entry?.draft) {
     return null;
   }
   return createEntry(entry.id, {

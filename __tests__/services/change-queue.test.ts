@@ -2,7 +2,7 @@ import {
   selectIsSending,
   selectPendingRevealCardIds,
 } from '../../store/logbook-selectors';
-import {createErrorResponse} from '../support/fake-http';
+import {createErrorResponse, createJsonResponse} from '../support/fake-http';
 import {NETWORK_FAULTS} from '../support/fake-network';
 import {buildSurveyForm} from '../support/fixtures';
 import {flushPromises, startSignedInApp} from '../support/test-app';
@@ -86,6 +86,16 @@ describe('submitting', () => {
     });
   });
 
+  test('a new survey under the id of a deleted one is kept and reported', async () => {
+    const form = buildSurveyForm();
+    app.serverLogbook.deleteEntry(form.id);
+
+    await app.services.forms.submitForm(form);
+    await flushPromises();
+
+    expect(app.getItem(form.id)?.conflict).toBe('record_deleted');
+  });
+
   test('a lost response leads to one record and one card reveal', async () => {
     app.network.failRequests('POST /records', 'lost_response', 1);
     await app.submitRecord();
@@ -125,6 +135,18 @@ describe('retrying', () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(app.getItem(id)?.badge).toBe('submitted');
+  });
+
+  test('a JSON answer without the saved entry is not an acknowledgement', async () => {
+    const form = buildSurveyForm();
+    app.server.setRoute('POST /surveys', () =>
+      createJsonResponse({portal: 'login'}),
+    );
+
+    await app.services.forms.submitForm(form);
+    await flushPromises();
+
+    expect(app.getItem(form.id)?.badge).toBe('queued');
   });
 
   test('backs off for 30 seconds, 2 minutes, 10 minutes and then hourly', async () => {

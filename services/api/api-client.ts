@@ -3,7 +3,7 @@ import type {Client} from 'openapi-fetch';
 
 import type {AppConfig, NetworkAdapter} from '../adapters';
 import {createResponseError, RequestError} from './request-error';
-import type {paths} from './schema.provisional';
+import type {paths} from './schema.generated';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 

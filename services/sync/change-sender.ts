@@ -64,6 +64,10 @@ export function createChangeSender(context: SyncContext): ChangeSender {
     entry: QueuedSave,
   ): Promise<SaveTransition> {
     const {record, unlockedCards} = await requestSave(api, entry);
+    // The draft is about to be dropped, so a 2xx status alone is not proof enough.
+    if (record?.id !== entry.id) {
+      throw new RequestError('unexpected_response');
+    }
     // Cards are stored first: after a crash in between, the replay acknowledges the record.
     if (unlockedCards.length > 0) {
       await cards.addEarnedCards(unlockedCards);
