@@ -1,7 +1,10 @@
 //! The errors that a request can end in. Startup and commands use `anyhow`.
 
+use std::time::Duration;
+
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
+use anyhow::anyhow;
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -174,4 +177,15 @@ impl From<FieldError> for ApiError {
     fn from(error: FieldError) -> Self {
         Self::ValidationFailed(vec![error])
     }
+}
+
+/// Ends `operation` with 503 after `timeout`. `subject` names it in the log.
+pub async fn apply_timeout<T>(
+    subject: &str,
+    timeout: Duration,
+    operation: impl Future<Output = T>,
+) -> ApiResult<T> {
+    tokio::time::timeout(timeout, operation)
+        .await
+        .map_err(|_| ApiError::ServiceUnavailable(anyhow!("{subject} timed out after {timeout:?}")))
 }

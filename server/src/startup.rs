@@ -73,7 +73,7 @@ impl Application {
         {
             tracing::warn!("background tasks were aborted after SHUTDOWN_TIMEOUT_SECONDS");
         }
-        server_handle.stop(true).await;
+        server_handle.stop(!timeout.is_zero()).await;
         Ok(server_task.await??)
     }
 }

@@ -4,12 +4,14 @@ use actix_web::body::MessageBody;
 use actix_web::dev::{ServiceRequest, ServiceResponse};
 use actix_web::http::header;
 use actix_web::middleware::{DefaultHeaders, Next};
-use anyhow::anyhow;
 
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, apply_timeout};
 
 /// Ends a request whose database connection stopped answering without closing.
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(20);
+pub const REQUEST_TIMEOUT: Duration = Duration::from_secs(20);
+/// A photo can take many minutes to arrive. This only frees the buffer of a client that vanished;
+/// the handler applies `REQUEST_TIMEOUT` once it has the body.
+const UPLOAD_TIMEOUT: Duration = Duration::from_secs(3600);
 
 /// Logs the route's pattern and never its URL, because a query string can hold a position.
 pub async fn log_request(
@@ -62,19 +64,11 @@ pub async fn limit_duration(
     request: ServiceRequest,
     next: Next<impl MessageBody>,
 ) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
-    // A photo can take minutes to arrive, so its handler starts the timeout after the body.
-    if request.path() == "/photos" {
-        return next.call(request).await;
-    }
-    apply_request_timeout(next.call(request)).await?
-}
-
-pub async fn apply_request_timeout<T>(operation: impl Future<Output = T>) -> ApiResult<T> {
-    tokio::time::timeout(REQUEST_TIMEOUT, operation)
-        .await
-        .map_err(|_| {
-            ApiError::ServiceUnavailable(anyhow!("the request timed out after {REQUEST_TIMEOUT:?}"))
-        })
+    let timeout = match request.path() {
+        "/photos" => UPLOAD_TIMEOUT,
+        _ => REQUEST_TIMEOUT,
+    };
+    apply_timeout("the request", timeout, next.call(request)).await?
 }
 
 /// `no-store` keeps one account's data out of the HTTP cache of a shared phone.

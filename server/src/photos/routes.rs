@@ -13,8 +13,8 @@ use super::storage::PhotoSize;
 use super::upload::{Photo, UploadOutcome, store_photo};
 use super::upload_form::{PhotoUpload, build_multipart_config};
 use crate::auth::{AuthenticatedUser, OptionalUser};
-use crate::error::{ApiError, ApiResult};
-use crate::http::middleware::apply_request_timeout;
+use crate::error::{ApiError, ApiResult, apply_timeout};
+use crate::http::middleware::REQUEST_TIMEOUT;
 use crate::state::AppState;
 use crate::sync::begin_user_transaction;
 use crate::users::Role;
@@ -54,7 +54,8 @@ async fn upload_photo(
     user: AuthenticatedUser,
     form: MultipartForm<PhotoUpload>,
 ) -> ApiResult<HttpResponse> {
-    let outcome = apply_request_timeout(store_photo(&state, user.id, form.into_inner())).await??;
+    let upload = store_photo(&state, user.id, form.into_inner());
+    let outcome = apply_timeout("storing the photo", REQUEST_TIMEOUT, upload).await??;
     Ok(match outcome {
         UploadOutcome::Created(photo) => HttpResponse::Created().json(photo),
         UploadOutcome::AlreadyStored(photo) => HttpResponse::Ok().json(photo),

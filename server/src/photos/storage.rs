@@ -13,7 +13,7 @@ use url::Url;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::error::{ApiError, ApiResult};
+use crate::error::{ApiError, ApiResult, apply_timeout};
 
 const DEFAULT_DIRECTORY: &str = "storage";
 const OPERATION_TIMEOUT: Duration = Duration::from_secs(8);
@@ -123,12 +123,9 @@ fn build_path(storage_key: Uuid, size: PhotoSize) -> Path {
 async fn run_operation<T>(
     operation: impl Future<Output = object_store::Result<T>>,
 ) -> ApiResult<Option<T>> {
-    match tokio::time::timeout(OPERATION_TIMEOUT, operation).await {
-        Ok(Ok(value)) => Ok(Some(value)),
-        Ok(Err(object_store::Error::NotFound { .. })) => Ok(None),
-        Ok(Err(error)) => Err(ApiError::ServiceUnavailable(error.into())),
-        Err(_) => Err(ApiError::ServiceUnavailable(anyhow!(
-            "the object store timed out after {OPERATION_TIMEOUT:?}"
-        ))),
+    match apply_timeout("the object store", OPERATION_TIMEOUT, operation).await? {
+        Ok(value) => Ok(Some(value)),
+        Err(object_store::Error::NotFound { .. }) => Ok(None),
+        Err(error) => Err(ApiError::ServiceUnavailable(error.into())),
     }
 }

@@ -10,7 +10,7 @@ pub async fn begin_user_transaction(
 ) -> ApiResult<PgTransaction<'static>> {
     let mut transaction = pool.begin().await?;
     if !lock_user(&mut transaction, user_id).await? {
-        return Err(ApiError::AccountDeleted);
+        return Err(ApiError::Unauthorized);
     }
     Ok(transaction)
 }

@@ -58,5 +58,5 @@ pub async fn load_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResul
     )
     .fetch_optional(connection)
     .await?
-    .ok_or(ApiError::AccountDeleted)
+    .ok_or(ApiError::Unauthorized)
 }
