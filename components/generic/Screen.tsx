@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, spacing} from '../../stylesheets';
 import {AppHeader} from './AppHeader';
+import {useIsCompact} from './use-is-compact';
 
 interface ScreenProps {
   /** `padded` and `edgeToEdge` scroll; `fixed` leaves scrolling to a list or map. */
@@ -34,6 +35,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  // At large text sizes, a fixed footer and the keyboard would leave no room for the content.
+  const isFooterScrolling = useIsCompact() && layout !== 'fixed';
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
   return (
     // The keyboard covers the home indicator, so its inset is not added twice.
     <KeyboardAvoidingView
@@ -48,14 +52,18 @@ export function Screen({
         <ScrollView
           ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.scrollContent,
-            layout === 'padded' && styles.padded,
-          ]}>
-          {children}
+          contentContainerStyle={styles.scrollContent}>
+          <View
+            style={[
+              styles.scrollContent,
+              layout === 'padded' && styles.padded,
+            ]}>
+            {children}
+          </View>
+          {isFooterScrolling && footerView}
         </ScrollView>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {!isFooterScrolling && footerView}
       <View style={{height: bottomInset}} />
     </KeyboardAvoidingView>
   );
