@@ -6,6 +6,7 @@ import {Screen} from '../generic/Screen';
 import {ScreenTitle} from '../generic/ScreenTitle';
 import {Section} from '../generic/Section';
 import type {ScreenProps} from '../navigation/routes';
+import {OperatorContact} from './OperatorContact';
 
 export function LegalDocumentScreen({
   route,
@@ -22,6 +23,7 @@ export function LegalDocumentScreen({
           <AppText>{text}</AppText>
         </Section>
       ))}
+      <OperatorContact />
     </Screen>
   );
 }
