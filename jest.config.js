@@ -20,6 +20,8 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/server/target', '<rootDir>/.dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // The first render in a test file also loads and transforms React Native's lazy modules.
+  testTimeout: 120_000,
   transform: {
     '\\.mjs$': 'babel-jest',
     '\\.svg$': '<rootDir>/__tests__/support/svg-transformer.js',

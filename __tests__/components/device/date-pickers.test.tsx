@@ -20,9 +20,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// With a cold cache, the first render also compiles the React Native modules that it loads.
-jest.setTimeout(60_000);
-
 const SELECTED_DATE = new Date('2026-03-01T18:15+11:00');
 const props = {
   value: new Date('2026-03-02T07:30+11:00'),
