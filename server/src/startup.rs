@@ -16,7 +16,7 @@ use crate::config::ServeConfig;
 use crate::http::{self, middleware, rate_limit};
 use crate::jobs::{self, DeletePhotoFiles};
 use crate::state::AppState;
-use crate::{database, photos, routes};
+use crate::{database, events, photos, routes};
 
 /// Runs the server until SIGINT or SIGTERM.
 pub async fn serve(config: ServeConfig) -> anyhow::Result<()> {
@@ -80,6 +80,7 @@ impl Application {
 
 fn spawn_background_tasks(state: &Data<AppState>) -> JoinSet<()> {
     let mut tasks = JoinSet::new();
+    tasks.spawn(events::run_change_listener(state.clone()));
     tasks.spawn(jobs::run_worker::<DeletePhotoFiles>(state.clone()));
     tasks.spawn(jobs::run_periodic_purge(state.clone()));
     tasks

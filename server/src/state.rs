@@ -6,6 +6,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::auth::{AccessTokenCodec, OidcClient};
 use crate::config::ServeConfig;
+use crate::events::EventHub;
 use crate::http::rate_limit::RateLimits;
 use crate::photos::{PhotoProcessor, PhotoStorage};
 
@@ -14,6 +15,7 @@ pub struct AppState {
     pub config: ServeConfig,
     pub pool: PgPool,
     pub access_tokens: AccessTokenCodec,
+    pub events: EventHub,
     pub oidc: OidcClient,
     pub photo_processor: PhotoProcessor,
     pub photo_storage: PhotoStorage,
@@ -26,6 +28,7 @@ impl AppState {
     pub async fn new(config: ServeConfig, store: Arc<dyn ObjectStore>) -> anyhow::Result<Self> {
         Ok(Self {
             access_tokens: AccessTokenCodec::new(&config.jwt_secret)?,
+            events: EventHub::default(),
             oidc: OidcClient::new(config.oidc.clone())?,
             photo_processor: PhotoProcessor::new(config.get_worker_count()),
             photo_storage: PhotoStorage::new(store),

@@ -1,1 +1,3 @@
-//! Live updates over WebSockets.
+mod connection;
+mod socket;
+mod topics;
