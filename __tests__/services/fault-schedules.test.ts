@@ -4,7 +4,7 @@ import {faultSchedule} from '../support/fault-schedule';
 import {FaultSimulation} from '../support/fault-simulation';
 import {startSignedInApp} from '../support/test-app';
 
-const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 100);
+const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 150);
 const SCHEDULE_SEED = Number(process.env.SCHEDULE_SEED ?? 1);
 const TIMEOUT_PER_SCHEDULE_MS = 3000;
 
