@@ -7,8 +7,11 @@ import {AppText} from '../generic/AppText';
 import {Column} from '../generic/Column';
 import {Row} from '../generic/Row';
 import {SelectionMark} from '../generic/SelectionMark';
+import {useIsCompact} from '../generic/use-is-compact';
 import {SpeciesThumbnail} from '../species-guide/SpeciesThumbnail';
 import {useSpeciesName} from '../species-guide/use-species-name';
+
+const THUMBNAIL_SIZE = 52;
 
 interface CandidateRowProps {
   speciesId: string;
@@ -21,23 +24,33 @@ export function CandidateRow({
 }: CandidateRowProps): ReactElement {
   const {t} = useTranslation();
   const getSpeciesName = useSpeciesName();
+  const isCompact = useIsCompact();
   return (
-    <Row gap="md" style={styles.row}>
-      <SpeciesThumbnail speciesId={speciesId} projectId="eggcase" size={68} />
-      <Column isFlexible>
-        <AppText variant="caption" color="primary">
-          {rankLabel}
-        </AppText>
-        <AppText variant="name">{getSpeciesName(speciesId)}</AppText>
-        <AppText variant="small" color="muted">
-          {t(`eggCases.${speciesId}.distinction`, {defaultValue: ''})}
-        </AppText>
-      </Column>
-      <SelectionMark isSelected={false} />
-    </Row>
+    <Column gap="xs" style={styles.container}>
+      <Row>
+        <SpeciesThumbnail
+          speciesId={speciesId}
+          projectId="eggcase"
+          size={THUMBNAIL_SIZE}
+        />
+        {!isCompact && (
+          <SpeciesThumbnail speciesId={speciesId} size={THUMBNAIL_SIZE} />
+        )}
+        <Column isFlexible>
+          <AppText variant="caption" color="primary">
+            {rankLabel}
+          </AppText>
+          <AppText variant="name">{getSpeciesName(speciesId)}</AppText>
+        </Column>
+        <SelectionMark isSelected={false} />
+      </Row>
+      <AppText variant="small" color="muted">
+        {t(`eggCases.${speciesId}.distinction`, {defaultValue: ''})}
+      </AppText>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {padding: spacing.sm, paddingRight: spacing.md},
+  container: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 });

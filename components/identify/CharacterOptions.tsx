@@ -13,7 +13,7 @@ import type {QuestionProps} from './question-props';
 import {UnknownOption} from './UnknownOption';
 
 const SINGLE_ROW_PICTURE_HEIGHT = 204;
-const PICTURE_HEIGHT = 124;
+const PICTURE_HEIGHT = 106;
 
 export function CharacterOptions({
   character,

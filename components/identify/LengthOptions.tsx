@@ -48,7 +48,7 @@ export function LengthOptions({
             shape === 'purse' ? 'length-measure-purse' : 'length-measure'
           ].full
         }
-        height={148}>
+        height={132}>
         <AppText variant="label" color="primary">
           {t('identify.length.condition')}
         </AppText>

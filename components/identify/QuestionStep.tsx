@@ -69,7 +69,6 @@ export function QuestionStep({
         </ScreenTitle>
         <KeyProgress node={node} stepIndex={steps.length} />
       </Column>
-      {isFirstStep && <PartialKeyNotice regionId={regionId} />}
       <Question
         title={t(`identify.questions.${question}.title`)}
         hint={t(`identify.questions.${question}.hint`)}>
@@ -84,6 +83,7 @@ export function QuestionStep({
           <CharacterOptions {...questionProps} character={question} />
         )}
       </Question>
+      {isFirstStep && <PartialKeyNotice regionId={regionId} />}
       {isFirstStep && <HelpLinks regionId={regionId} />}
     </Screen>
   );

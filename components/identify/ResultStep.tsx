@@ -38,7 +38,9 @@ export function ResultStep({
   const navigation = useNavigation();
   const {candidates, matchCount, isUncertain} = getKeyResult(regionId, steps);
   const [{speciesId, eggCase}, setCandidate] = useState(candidates[0]);
-  const title = t('identify.result.title', {count: candidates.length});
+  const title = isUncertain
+    ? t('identify.result.uncertainTitle', {total: candidates.length})
+    : t('identify.result.title', {count: candidates.length});
   useAnnouncement(title);
 
   const similarSpeciesIds = getRegionEggCases(regionId)
@@ -70,18 +72,19 @@ export function ResultStep({
             onPress={resetSteps}
           />
         </ScreenTitle>
-        {isUncertain && (
-          <Banner
-            icon={CircleQuestionMark}
-            message={t('identify.result.uncertain', {total: matchCount})}
-          />
-        )}
+
         <CandidateList
           candidates={candidates}
           selectedSpeciesId={speciesId}
           onSelect={setCandidate}
         />
       </Column>
+      {isUncertain && (
+        <Banner
+          icon={CircleQuestionMark}
+          message={t('identify.result.uncertain', {total: matchCount})}
+        />
+      )}
       <PartialKeyNotice regionId={regionId} />
       <Button
         variant="tonal"

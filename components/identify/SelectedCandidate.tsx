@@ -22,7 +22,7 @@ import {
 } from '../species-guide/species-images';
 import {useSpeciesName} from '../species-guide/use-species-name';
 
-const PICTURE_HEIGHT = 164;
+const PICTURE_HEIGHT = 140;
 const CAPTION_PROPS = {
   variant: 'caption',
   color: 'onAccent',

@@ -55,7 +55,7 @@ export const identify = {
   },
   options: {
     shape: {
-      rectangular: {label: 'Pillow', description: 'A horn at each corner'},
+      rectangular: {label: 'Pillow', description: 'With four horns'},
       purse: {label: 'Purse', description: 'Slim, like a vase'},
       spiral: {label: 'Spiral', description: 'Like a corkscrew'},
       oval: {label: 'Oval', description: 'A rounded pouch'},
@@ -96,6 +96,7 @@ export const identify = {
   result: {
     title_one: '{{count}} likely match',
     title_other: '{{count}} likely matches',
+    uncertainTitle: '{{total}} close matches',
     startAgain: 'Start again',
     bestMatch: 'Best match',
     alsoPossible: 'Also possible',
