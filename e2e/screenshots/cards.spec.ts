@@ -1,0 +1,32 @@
+import {captureScreen, test} from '../support';
+
+test('empty collection', async ({openPhone}) => {
+  const phone = await openPhone();
+  await phone.openTab('cards');
+  await captureScreen(phone, 'cards-signed-out');
+});
+
+test('collection and details', async ({createAccount, openPhone}) => {
+  const account = await createAccount({alias: 'rockpooler'});
+  await account.createRecord({speciesId: 'thornback-ray'});
+  await account.createRecord({
+    projectId: 'basking',
+    speciesId: 'basking-shark',
+  });
+  await account.createRecord({projectId: 'sighting', speciesId: 'blue-shark'});
+  const phone = await openPhone({account});
+  const {t} = phone;
+  const unlockedCard = phone.getButton(
+    t('cards.unlockedCard', {number: 2, name: t('speciesNames.basking-shark')}),
+  );
+  await phone.openTab('cards');
+  await unlockedCard.waitFor();
+  await captureScreen(phone, 'cards-collection');
+  await unlockedCard.click();
+  await captureScreen(phone, 'cards-detail');
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(
+    t('cards.lockedCard', {number: 7, name: t('speciesNames.nursehound')}),
+  );
+  await captureScreen(phone, 'cards-locked');
+});
