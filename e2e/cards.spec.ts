@@ -1,11 +1,11 @@
 import {expect, test} from './support';
 import type {Phone} from './support/phone';
+import {openRecordForm} from './support/record-form';
 
 async function submitSighting(phone: Phone) {
-  await phone.tapButton('Record a find');
-  await phone.tapButton(/^Sightings/);
-  await phone.getText(/within \d+/).waitFor();
-  await phone.tapButton('Submit');
+  const form = await openRecordForm(phone, 'sighting');
+  await form.mapButton.waitFor();
+  await form.submit();
 }
 
 test('acceptance check 6: a first record reveals a card and the collection shows 1 of 50', async ({

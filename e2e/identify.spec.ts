@@ -1,5 +1,6 @@
 import {POSITIONS, expect, test} from './support';
 import {answerKey} from './support/egg-case-key';
+import {openRecordForm} from './support/record-form';
 
 const THORNBACK_ANSWERS = ['Pillow', 'All alike', 'Keels', 'Smooth'];
 
@@ -56,7 +57,7 @@ test('the key takes its region from the pin of the egg case form', async ({
   await phone.tapButton('Use this location');
   await phone.tapButton('Record as unidentified');
 
-  await phone.tapButton(phone.t('recordForm.identify'));
+  await phone.tapButton('Identify it');
 
   await expect(phone.getText(/not yet available/)).toBeVisible();
 });
@@ -66,11 +67,10 @@ test('the key returns to the egg case form without losing its values', async ({
   openPhone,
 }) => {
   const phone = await openPhone({account: await createAccount()});
-  await phone.tapButton('Record a find');
-  await phone.tapButton(/^Egg cases/);
-  await phone.getField('Notes').fill('In the wrack');
+  const form = await openRecordForm(phone, 'eggcase');
+  await form.enterNotes('In the wrack');
 
-  await phone.tapButton(phone.t('recordForm.identify'));
+  await phone.tapButton('Identify it');
   await answerKey(phone, THORNBACK_ANSWERS);
   await phone.tapButton('Record this');
 

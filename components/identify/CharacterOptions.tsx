@@ -9,10 +9,10 @@ import {useIsCompact} from '../generic/use-is-compact';
 import {Illustration} from '../species-guide/Illustration';
 import {findOptionImage} from './key-images';
 import {OptionCard} from './OptionCard';
-import type {QuestionProps} from './question-props';
+import type {OptionListProps} from './option-list-props';
 import {UnknownOption} from './UnknownOption';
 
-const SINGLE_ROW_PICTURE_HEIGHT = 204;
+const LARGE_PICTURE_HEIGHT = 204;
 const PICTURE_HEIGHT = 106;
 
 export function CharacterOptions({
@@ -20,13 +20,11 @@ export function CharacterOptions({
   options,
   selectedAnswer,
   onSelect,
-}: QuestionProps & {character: Character}): ReactElement {
+}: OptionListProps & {character: Character}): ReactElement {
   const {t} = useTranslation();
   const isCompact = useIsCompact();
   const pictureHeight =
-    options.length === 2 && !isCompact
-      ? SINGLE_ROW_PICTURE_HEIGHT
-      : PICTURE_HEIGHT;
+    options.length === 2 || isCompact ? LARGE_PICTURE_HEIGHT : PICTURE_HEIGHT;
   const cellStyle = isCompact ? styles.fullWidthCell : styles.cell;
   const hasEmptyCell = !isCompact && options.length % 2 === 1;
   return (

@@ -12,13 +12,13 @@ import {useSizeText} from '../species-guide/use-size-text';
 import {IllustratedRow} from './IllustratedRow';
 import {findOptionImage} from './key-images';
 import {OptionCard} from './OptionCard';
-import type {QuestionProps} from './question-props';
+import type {OptionListProps} from './option-list-props';
 import {UnknownOption} from './UnknownOption';
 
 const THUMBNAIL_SIZE = 44;
 const MAX_THUMBNAIL_PADDING = 10;
 
-interface LengthOptionsProps extends QuestionProps {
+interface LengthOptionsProps extends OptionListProps {
   /** The answer to the shape question, which selects the pictures. */
   shape: string | undefined;
   isDry: boolean;

@@ -10,17 +10,13 @@ import {useReducedMotion} from '../generic/use-reduced-motion';
 
 const SLIDE_DURATION_MS = 240;
 
-interface QuestionLayoutProps {
+interface QuestionProps {
   title: string;
   hint: string;
   children: ReactNode;
 }
 
-export function Question({
-  title,
-  hint,
-  children,
-}: QuestionLayoutProps): ReactElement {
+export function Question({title, hint, children}: QuestionProps): ReactElement {
   const progress = useEntranceAnimation(SLIDE_DURATION_MS);
   const slideDistance = useReducedMotion() ? 0 : spacing.gutter;
   const translateX = progress.interpolate({

@@ -36,7 +36,7 @@ export function QuestionStep({
   const {question, options} = node;
   const {steps, selectedAnswer} = keySteps;
   const isFirstStep = steps.length === 0;
-  const questionProps = {
+  const optionListProps = {
     options,
     selectedAnswer,
     onSelect: keySteps.selectAnswer,
@@ -74,13 +74,13 @@ export function QuestionStep({
         hint={t(`identify.questions.${question}.hint`)}>
         {question === 'length' ? (
           <LengthOptions
-            {...questionProps}
+            {...optionListProps}
             shape={steps[0]?.answer.shape}
             isDry={keySteps.isDry}
             onDryChange={keySteps.setIsDry}
           />
         ) : (
-          <CharacterOptions {...questionProps} character={question} />
+          <CharacterOptions {...optionListProps} character={question} />
         )}
       </Question>
       {isFirstStep && <PartialKeyNotice regionId={regionId} />}

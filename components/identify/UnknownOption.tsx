@@ -8,9 +8,9 @@ import {shallowEqual} from 'react-redux';
 import {createThemedStyles} from '../../stylesheets';
 import {Icon} from '../generic/Icon';
 import {OptionCard} from './OptionCard';
-import type {QuestionProps} from './question-props';
+import type {OptionListProps} from './option-list-props';
 
-interface UnknownOptionProps extends Omit<QuestionProps, 'options'> {
+interface UnknownOptionProps extends Omit<OptionListProps, 'options'> {
   /** Draws the option as a tile, to complete a row of illustrated options. */
   pictureHeight?: number;
   style?: StyleProp<ViewStyle>;

@@ -1,4 +1,5 @@
 import {captureScreen, test} from '../support';
+import {openRecordForm} from '../support/record-form';
 
 test('empty collection', async ({openPhone}) => {
   const phone = await openPhone();
@@ -29,4 +30,17 @@ test('collection and details', async ({createAccount, openPhone}) => {
     t('cards.lockedCard', {number: 7, name: t('speciesNames.nursehound')}),
   );
   await captureScreen(phone, 'cards-locked');
+});
+
+test('reveal after reconnection', async ({createAccount, openPhone}) => {
+  const account = await createAccount();
+  await account.createRecord({speciesId: 'thornback-ray'});
+  const phone = await openPhone({account, reducedMotion: 'no-preference'});
+  await phone.goOffline();
+  const form = await openRecordForm(phone, 'eggcase');
+  await form.mapButton.waitFor();
+  await form.submitAndOpenLogbook();
+  await phone.goOnline();
+  await phone.tapButton(phone.t('cards.reveal.next'));
+  await captureScreen(phone, 'cards-reveal');
 });

@@ -1,5 +1,6 @@
 import {POSITIONS, captureScreen, test} from '../support';
 import {answerKey} from '../support/egg-case-key';
+import {openRecordForm} from '../support/record-form';
 
 test('questions and result', async ({openPhone}) => {
   const phone = await openPhone();
@@ -64,4 +65,17 @@ test('species guide', async ({openPhone}) => {
   await captureScreen(phone, 'species-detail');
   await page.getByRole('button').last().scrollIntoViewIfNeeded();
   await captureScreen(phone, 'species-detail-end');
+});
+
+test('species picker', async ({createAccount, openPhone}) => {
+  const phone = await openPhone({account: await createAccount()});
+  const {t} = phone;
+  const form = await openRecordForm(phone, 'eggcase');
+  await form.chooseSpecies('blonde-ray');
+  await form.openSelector(t('records.fields.species'));
+  await captureScreen(phone, 'species-picker');
+  await phone.tapButton(
+    t('speciesGuide.about', {name: t('speciesNames.blonde-ray')}),
+  );
+  await captureScreen(phone, 'species-picker-detail');
 });

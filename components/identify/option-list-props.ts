@@ -1,7 +1,7 @@
 import type {KeyAnswers} from '../../models/identification';
 import type {KeyOption} from '../../models/identification-key';
 
-export interface QuestionProps {
+export interface OptionListProps {
   options: KeyOption[];
   /** Null until the user has chosen. */
   selectedAnswer: KeyAnswers | null;
