@@ -133,3 +133,30 @@ test("a pin on the map of the user's finds leads to its record", async ({
 
   await expect(phone.getText('50.3478, −5.1562')).toBeVisible();
 });
+
+test('a logbook of 10,000 records mounts only the rows near the viewport', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const record = await account.createRecord({speciesId: 'spotted-ray'});
+  const [changePage] = await account.fetchChangePages();
+  const records = Array.from({length: 9_999}, () => ({
+    ...record,
+    id: crypto.randomUUID(),
+  }));
+  const phone = await openPhone({shouldStayOnSignIn: true});
+  await phone.page.route(
+    '**/api/records?*',
+    route =>
+      route.fulfill({json: {...changePage, records: [record, ...records]}}),
+    {times: 1},
+  );
+  await phone.signIn(account.login);
+
+  await phone.openTab('logbook');
+
+  await expect(phone.getText('10,000')).toBeVisible({timeout: 60_000});
+  await expect(getLogbookRow(phone, 'Spotted ray').first()).toBeVisible();
+  expect(await getLogbookRow(phone, 'Spotted ray').count()).toBeLessThan(40);
+});

@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 
-import type {LogbookPhoto} from '../../models/logbook-item';
+import type {PhotoReference} from '../../services/photo-service';
 import {useAppSelector, usePhotoSources} from '../../store/hooks';
 import {selectIsConnected} from '../../store/selectors';
 import {createThemedStyles, radii, spacing} from '../../stylesheets';
@@ -19,7 +19,7 @@ import {usePlatformComponents} from '../platform-components';
 const PAGE_ASPECT_RATIO = 16 / 9;
 
 // The thumbnail, which the list has cached, shows until the full size arrives, and offline.
-function Photo({photo}: {photo: LogbookPhoto}): ReactElement {
+function Photo({photo}: {photo: PhotoReference}): ReactElement {
   const {t} = useTranslation();
   const {Image} = usePlatformComponents();
   const [thumbnailSource] = usePhotoSources([photo], 'thumbnail');
@@ -53,7 +53,7 @@ function Photo({photo}: {photo: LogbookPhoto}): ReactElement {
 }
 
 /** Swipes through `photos` at the window's width. A press opens the full-size viewer. */
-export function PhotoPager({photos}: {photos: LogbookPhoto[]}): ReactElement {
+export function PhotoPager({photos}: {photos: PhotoReference[]}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width} = useWindowDimensions();

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import type {RecordItem} from '../../models/logbook-item';
+import type {ProjectId} from '../../models/catalog';
+import type {PhotoReference} from '../../services/photo-service';
 import {spacing} from '../../stylesheets';
 import {Illustration} from '../species-guide/Illustration';
 import {
@@ -12,8 +13,16 @@ import {PhotoPager} from './PhotoPager';
 
 const ILLUSTRATION_HEIGHT = 164;
 
+interface RecordPictureProps {
+  item: {
+    projectId: ProjectId;
+    speciesId: string | null;
+    photos: PhotoReference[];
+  };
+}
+
 /** The record's photos, else its species' artwork. */
-export function RecordPicture({item}: {item: RecordItem}): ReactElement | null {
+export function RecordPicture({item}: RecordPictureProps): ReactElement | null {
   const {photos, projectId, speciesId} = item;
   if (photos.length > 0) {
     return <PhotoPager photos={photos} />;

@@ -1,4 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Plus from 'lucide-react-native/icons/plus';
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,11 +8,13 @@ import {useTranslation} from 'react-i18next';
 import type {LogbookItem} from '../../models/logbook-item';
 import {findRelatedItems} from '../../models/logbook-status';
 import {useLogbookItems} from '../../store/hooks';
+import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
 import {Section} from '../generic/Section';
+import {useSearchActions} from '../record-form/use-search-actions';
 import {LogbookRow} from './LogbookRow';
 
-/** The other entries of the survey that `item` belongs to. */
+/** The other entries of the survey that `item` belongs to, and the ways to add to it. */
 export function SurveySection({
   item,
 }: {
@@ -22,7 +26,8 @@ export function SurveySection({
     () => findRelatedItems(item, items),
     [item, items],
   );
-  if (relatedItems.length === 0) {
+  const searchActions = useSearchActions(item);
+  if (relatedItems.length === 0 && searchActions === null) {
     return null;
   }
   return (
@@ -37,6 +42,22 @@ export function SurveySection({
           <LogbookRow key={relatedItem.id} item={relatedItem} />
         ))}
       </Column>
+      {searchActions && (
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('recordForm.result.addSpecies')}
+          onPress={searchActions.addSpecies}
+        />
+      )}
+      {searchActions?.hasSurvey === false && (
+        <Button
+          variant="tonal"
+          icon={Footprints}
+          label={t('recordForm.result.addSurvey')}
+          onPress={searchActions.openSurvey}
+        />
+      )}
     </Section>
   );
 }
