@@ -1,5 +1,6 @@
 import {readdir} from 'node:fs/promises';
 
+import {queryDatabase} from '../dev/stack/database';
 import type {RecordDetails} from '../models/api-types';
 import type {ProjectId} from '../models/catalog';
 import {POSITIONS, expect, test} from './support';
@@ -134,7 +135,14 @@ test('library photos reach the object store after the location is confirmed', as
   const storedPaths = await readdir(stack.storageDirectory, {recursive: true});
   expect(photoIds).toHaveLength(2);
   for (const photoId of photoIds) {
-    expect(storedPaths).toContainEqual(expect.stringContaining(photoId));
+    const [photo] = await queryDatabase<{storage_key: string}>(
+      stack.databaseUrl,
+      'SELECT storage_key FROM photos WHERE id = $1',
+      [photoId],
+    );
+    expect(storedPaths).toContainEqual(
+      expect.stringContaining(photo!.storage_key),
+    );
     const response = await account.sendRequest(
       'GET',
       `/photos/${photoId}?size=full`,

@@ -12,6 +12,7 @@ export function createSliderSteps(max: number): number[] {
 }
 
 export function findNearestStepIndex(steps: number[], value: number): number {
-  const distances = steps.map(step => Math.abs(step - value));
+  const clampedValue = Math.min(value, Math.max(...steps));
+  const distances = steps.map(step => Math.abs(step - clampedValue));
   return distances.indexOf(Math.min(...distances));
 }

@@ -15,9 +15,6 @@ const SAFE_AREA_METRICS = {
 };
 const ANIMATION_DURATION_MS = 400;
 
-// The first render in a test file also loads and transforms React Native's lazy modules.
-jest.setTimeout(120_000);
-
 /** Completes pending promises and animations. Requires `jest.useFakeTimers()`. */
 export async function settleApp() {
   await act(flushPromises);

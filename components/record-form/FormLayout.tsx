@@ -42,9 +42,7 @@ function useServerErrors(
   }, [initialErrors, methods, scroller]);
 }
 
-function StorageFailureBanner(): ReactElement {
-  const {t} = useTranslation();
-  const message = t('common.saveFailed.message');
+function FailureBanner({message}: {message: string}): ReactElement {
   useAnnouncement(message);
   return (
     <Banner isFullWidth tone="danger" icon={CircleAlert} message={message} />
@@ -63,11 +61,22 @@ export function FormLayout({
   const formState = useEntryForm(initialForm);
   const {controller, isBusy, hasStorageFailed} = formState;
   const {saveDraft, submitForm} = useFormActions(formState, item);
+  const isRefused = Boolean(item?.fieldErrors.length);
   useServerErrors(controller, item?.fieldErrors);
   return (
     <Screen
       scrollViewRef={controller.scroller.scrollViewRef}
-      banner={hasStorageFailed && <StorageFailureBanner />}
+      banner={
+        (hasStorageFailed || isRefused) && (
+          <FailureBanner
+            message={t(
+              hasStorageFailed
+                ? 'common.saveFailed.message'
+                : 'recordForm.notices.refused',
+            )}
+          />
+        )
+      }
       footer={
         <ButtonRow
           secondary={{
@@ -87,8 +96,8 @@ export function FormLayout({
         collapsable={false}
         style={styles.content}>
         <ScreenTitle title={title} />
-        <FormNotice item={item} />
         <Column gap="lg">
+          <FormNotice item={item} />
           <FormControllerContext value={controller}>
             {children}
           </FormControllerContext>

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,15 +12,6 @@ export function FormNotice({item}: {item?: LogbookItem}): ReactElement | null {
   const {t} = useTranslation();
   if (useAppSelector(selectSessionStatus) === 'signed_out') {
     return <Banner icon={Info} message={t('recordForm.notices.signedOut')} />;
-  }
-  if (item?.fieldErrors.length) {
-    return (
-      <Banner
-        tone="danger"
-        icon={CircleAlert}
-        message={t('recordForm.notices.refused')}
-      />
-    );
   }
   if (item?.kind === 'record' && item.serverRecord?.state === 'verified') {
     return <Banner icon={Info} message={t('recordForm.notices.verified')} />;

@@ -5,6 +5,7 @@ import {getProject} from '../../models/catalog';
 import type {EntryForm} from '../../models/form-types';
 import type {FormService} from '../../services/form-service';
 import {useServices} from '../../store/hooks';
+import {MissingEntry} from '../logbook/MissingEntry';
 import type {ScreenProps} from '../navigation/routes';
 import {CountField} from './fields/CountField';
 import {DetailFields} from './fields/DetailFields';
@@ -15,7 +16,6 @@ import {PhotosField} from './fields/PhotosField';
 import {SpeciesFields} from './fields/SpeciesFields';
 import {TimeField} from './fields/TimeField';
 import {FormLayout} from './FormLayout';
-import {MissingForm} from './MissingForm';
 import type {RecordFormParams} from './routes';
 import {useInitialForm} from './use-initial-form';
 
@@ -46,7 +46,7 @@ export function RecordFormScreen({
   const {forms} = useServices();
   const form = useInitialForm(() => openRecordForm(forms, params));
   if (form?.kind !== 'record') {
-    return <MissingForm />;
+    return <MissingEntry />;
   }
   const {projectId, units} = form.values;
   const {detailFields, maxCount} = getProject(projectId);

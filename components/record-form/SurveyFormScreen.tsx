@@ -6,6 +6,7 @@ import type {EntryForm} from '../../models/form-types';
 import type {FormService} from '../../services/form-service';
 import {useServices} from '../../store/hooks';
 import {AppText} from '../generic/AppText';
+import {MissingEntry} from '../logbook/MissingEntry';
 import type {ScreenProps} from '../navigation/routes';
 import {CountField} from './fields/CountField';
 import {DurationField} from './fields/DurationField';
@@ -14,7 +15,6 @@ import {LocationField} from './fields/LocationField';
 import {NotesField} from './fields/NotesField';
 import {TimeField} from './fields/TimeField';
 import {FormLayout} from './FormLayout';
-import {MissingForm} from './MissingForm';
 import type {RecordFormRoutes} from './routes';
 import {useInitialForm} from './use-initial-form';
 
@@ -37,7 +37,7 @@ export function SurveyFormScreen({
   const {forms} = useServices();
   const form = useInitialForm(() => openSurveyForm(forms, route.params));
   if (form?.kind !== 'survey') {
-    return <MissingForm />;
+    return <MissingEntry />;
   }
   const {foundNothing} = form.values;
   return (

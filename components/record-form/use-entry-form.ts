@@ -18,6 +18,7 @@ export interface EntryFormState {
   isEdited: boolean;
   isBusy: boolean;
   hasStorageFailed: boolean;
+  showStorageFailure(): void;
   /** Set while the form is being saved or discarded, so that a late GPS fix cannot restore its recovery copy. */
   isClosingRef: RefObject<boolean>;
 }
@@ -48,12 +49,15 @@ export function useEntryForm(initialForm: EntryForm): EntryFormState {
     values: methods.getValues(),
   });
 
+  function showStorageFailure(): void {
+    setHasStorageFailed(true);
+  }
+
   function updateRecoveryCopy(): void {
     if (isEditedRef.current && !isClosingRef.current) {
-      forms.saveRecoveryCopy(getForm()).then(
-        () => setHasStorageFailed(false),
-        () => setHasStorageFailed(true),
-      );
+      forms
+        .saveRecoveryCopy(getForm())
+        .then(() => setHasStorageFailed(false), showStorageFailure);
     }
   }
 
@@ -69,7 +73,7 @@ export function useEntryForm(initialForm: EntryForm): EntryFormState {
     }
     isBusyRef.current = true;
     setIsBusy(true);
-    await task().catch(() => setHasStorageFailed(true));
+    await task().catch(showStorageFailure);
     isBusyRef.current = isClosingRef.current;
     setIsBusy(isClosingRef.current);
   }
@@ -82,5 +86,12 @@ export function useEntryForm(initialForm: EntryForm): EntryFormState {
     updateRecoveryCopy,
     runExclusively,
   });
-  return {controller, isEdited, isBusy, hasStorageFailed, isClosingRef};
+  return {
+    controller,
+    isEdited,
+    isBusy,
+    hasStorageFailed,
+    showStorageFailure,
+    isClosingRef,
+  };
 }

@@ -5,7 +5,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import type {NavigationAction} from '@react-navigation/native';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
@@ -32,9 +32,9 @@ function isNewObservation(form: EntryForm): boolean {
   );
 }
 
-/** The three ways out of a form: Submit, Save draft, and going back. */
+/** The actions that close a form: Submit, Save draft and back navigation. */
 export function useFormActions(
-  {controller, isEdited, isClosingRef}: EntryFormState,
+  {controller, isEdited, isClosingRef, showStorageFailure}: EntryFormState,
   item: LogbookItem | undefined,
 ): FormActions {
   const {t} = useTranslation();
@@ -44,6 +44,7 @@ export function useFormActions(
   const showToast = useToast();
   const confirmAutomaticLocation = useLocationConfirmation(controller);
   const [initialBadge] = useState(item?.badge);
+  const isLeavePromptOpen = useRef(false);
   const {getForm, methods, runExclusively, scroller} = controller;
   // Storing an unchanged copy would return a verified record to the verification queue.
   const isUnchangedEdit =
@@ -100,6 +101,7 @@ export function useFormActions(
 
   async function confirmLeaving(action: NavigationAction): Promise<void> {
     Keyboard.dismiss();
+    isLeavePromptOpen.current = true;
     const choice = await showDialog({
       title: t('recordForm.leave.title'),
       message: t('recordForm.leave.message'),
@@ -113,6 +115,7 @@ export function useFormActions(
         },
       ],
     });
+    isLeavePromptOpen.current = false;
     if (choice === 'save') {
       await saveDraft(action);
     } else if (choice === 'discard') {
@@ -123,11 +126,12 @@ export function useFormActions(
     }
   }
 
+  // Not exclusive, so that a photo picker that never answers cannot block navigation.
   usePreventRemove(isEdited, ({data: {action}}) => {
     if (isClosingRef.current) {
       navigation.dispatch(action);
-    } else {
-      void runExclusively(() => confirmLeaving(action));
+    } else if (!isLeavePromptOpen.current) {
+      confirmLeaving(action).catch(showStorageFailure);
     }
   });
 

@@ -78,7 +78,7 @@ test.each(['12,5', '12.5'])(
     await typeText('Weight (kg)', text);
     await pressButton('Save draft');
     await pressButton(/Unidentified/);
-    await pressButton(/^(Edit|Continue)/);
+    await pressButton('Finish draft');
 
     expect(await submitForm(app)).toMatchObject([{details: {weightKg: 12.5}}]);
   },

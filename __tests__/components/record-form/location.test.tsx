@@ -55,7 +55,7 @@ test('a stale fix is ignored in favour of a less accurate current one', async ()
 
 test('GPS neither moves a placed pin nor lends it an accuracy, also after reopening', async () => {
   const app = await openRecordForm('eggcase');
-  await pressButton('Tap to move the pin');
+  await pressButton('Tap to adjust');
   await placePin(PIN);
   await emitFix(app, LONDON);
   await restartRenderedApp(app);
@@ -67,7 +67,7 @@ test('GPS neither moves a placed pin nor lends it an accuracy, also after reopen
 
 test('"Use my position" replaces a placed pin', async () => {
   const app = await openRecordForm('eggcase');
-  await pressButton('Tap to move the pin');
+  await pressButton('Tap to adjust');
   await placePin(PIN);
   await pressButton('Use my position');
 

@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {LIMITS} from '../../../models/catalog';
-import {pressButton} from '../../support/render-app';
+import {pressButton, settleApp} from '../../support/render-app';
 import {openRecordForm, submitForm} from './form-helpers';
 
 jest.useFakeTimers();
@@ -52,4 +52,17 @@ test('an unreadable photo is reported', async () => {
   await pressButton('Library');
 
   expect(screen.getByText(/^1 photo couldn’t be added/)).toBeOnTheScreen();
+});
+
+test('a draft can still be saved when the camera never answers', async () => {
+  const app = await openRecordForm('sighting');
+  app.adapters.photoPicker.takePhoto = () => new Promise(() => {});
+  await pressButton('Camera');
+  await pressButton('Back');
+  fireEvent.press(
+    screen.getByRole('button', {name: 'Save draft', disabled: false}),
+  );
+  await settleApp();
+
+  expect(screen.getByText('Draft saved in your logbook.')).toBeOnTheScreen();
 });

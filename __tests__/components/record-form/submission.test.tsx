@@ -112,7 +112,10 @@ test('a form that outlives its session is kept on the phone', async () => {
   await typeText('How many', '7');
   app.server.accessTokens.clear();
   app.server.refreshTokens.clear();
-  act(() => app.adapters.appState.setForeground(true));
+  act(() => {
+    app.adapters.appState.setForeground(false);
+    app.adapters.appState.setForeground(true);
+  });
   await settleApp();
 
   await pressButton('Submit');

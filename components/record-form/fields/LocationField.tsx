@@ -19,6 +19,7 @@ import {
 } from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
+import {Column} from '../../generic/Column';
 import {Field} from '../../generic/Field';
 import {Icon} from '../../generic/Icon';
 import {IconButton} from '../../generic/IconButton';
@@ -63,7 +64,10 @@ function GpsStatusText({status}: {status: GpsStatus}): ReactElement | null {
       ) : (
         <Icon source={LocateOff} color="warning" />
       )}
-      <AppText variant="small">{t(`recordForm.location.${status}`)}</AppText>
+      <Column isFlexible>
+        <AppText variant="small">{t(`recordForm.location.${status}`)}</AppText>
+        {status === 'permission_denied' && <SettingsButton />}
+      </Column>
     </Row>
   );
 }
@@ -175,7 +179,6 @@ export function LocationField({
           </Panel>
         )}
       </Field>
-      {gps.status === 'permission_denied' && <SettingsButton />}
       <PinMapSheet
         projectId={projectId}
         initialPosition={mapLocation}
@@ -192,9 +195,9 @@ const styles = StyleSheet.create({
   placeButton: {flex: 1},
   mapButton: {
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
     padding: spacing.sm,
   },
-  mapHint: {borderRadius: radii.round, maxWidth: '75%'},
+  // Stays clear of the pin in the centre.
+  mapHint: {maxWidth: '43%'},
   gpsButton: {bottom: spacing.sm, position: 'absolute', right: spacing.sm},
 });

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
-import {MIN_TARGET_SIZE, fonts, spacing, useTheme} from '../../../stylesheets';
+import {MIN_TARGET_SIZE, fonts, spacing} from '../../../stylesheets';
 import {AppText} from '../../generic/AppText';
 import {useInputStyles} from '../../generic/use-input-styles';
 import type {FormField} from '../use-form-field';
@@ -27,49 +27,48 @@ export function NumberInput({
   leadingButton,
   trailingButton,
 }: NumberInputProps): ReactElement {
-  const {colors} = useTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={[
         inputStyles.frame,
-        styles.frame,
         isFocused && inputStyles.focused,
         Boolean(field.error) && inputStyles.invalid,
       ]}>
-      {leadingButton}
-      <TextInput
-        aria-label={unit ? `${label} (${unit})` : label}
-        inputMode={inputMode}
-        enterKeyHint="done"
-        placeholder="–"
-        placeholderTextColor={colors.muted}
-        selectTextOnFocus
-        value={text}
-        onChangeText={field.changeValue}
-        onFocus={() => {
-          setIsFocused(true);
-          field.focusProps.onFocus();
-        }}
-        onBlur={() => {
-          setIsFocused(false);
-          field.focusProps.onBlur();
-        }}
-        style={[inputStyles.text, styles.input]}
-      />
-      {unit ? (
-        <AppText aria-hidden color="muted" style={styles.unit}>
-          {unit}
-        </AppText>
-      ) : null}
-      {trailingButton}
+      <View style={styles.content}>
+        {leadingButton}
+        <TextInput
+          aria-label={unit ? `${label} (${unit})` : label}
+          inputMode={inputMode}
+          enterKeyHint="done"
+          selectTextOnFocus
+          value={text}
+          onChangeText={field.changeValue}
+          onFocus={() => {
+            setIsFocused(true);
+            field.focusProps.onFocus();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            field.focusProps.onBlur();
+          }}
+          style={[inputStyles.text, styles.input]}
+        />
+        {unit ? (
+          <AppText aria-hidden color="muted" style={styles.unit}>
+            {unit}
+          </AppText>
+        ) : null}
+        {trailingButton}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {alignItems: 'center', flexDirection: 'row'},
+  // The controls overlap the border, so that the frame is as high as other inputs.
+  content: {alignItems: 'center', flexDirection: 'row', marginVertical: -1},
   input: {
     flex: 1,
     fontFamily: fonts.bold,

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
+import {Linking, StyleSheet} from 'react-native';
 
+import {spacing} from '../../../stylesheets';
 import {Button} from '../../generic/Button';
 
 /** Opens the system's page for this app, where a denied permission can be granted. */
@@ -12,6 +13,11 @@ export function SettingsButton(): ReactElement {
       variant="text"
       label={t('recordForm.openSettings')}
       onPress={() => Linking.openSettings()}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {alignSelf: 'flex-start', marginBottom: -spacing.sm},
+});

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getDeviceUtcOffset} from '../../../models/observed-at';
 import {UTC_OFFSETS, formatUtcOffsetName} from '../../../models/utc-offsets';
@@ -56,15 +56,17 @@ export function UtcOffsetButton({
           isWrapping
           style={styles.options}>
           {UTC_OFFSETS.map(offset => (
-            <Chip
-              key={offset}
-              label={formatUtcOffsetName(offset)}
-              isSelected={offset === value}
-              onPress={() => {
-                onChange(offset);
-                setIsSheetVisible(false);
-              }}
-            />
+            <View key={offset} style={styles.option}>
+              <Chip
+                label={formatUtcOffsetName(offset).replace('UTC', '')}
+                accessibilityLabel={formatUtcOffsetName(offset)}
+                isSelected={offset === value}
+                onPress={() => {
+                  onChange(offset);
+                  setIsSheetVisible(false);
+                }}
+              />
+            </View>
           ))}
         </Row>
       </Sheet>
@@ -83,4 +85,5 @@ const styles = StyleSheet.create({
     top: -spacing.xxl,
   },
   options: {rowGap: 0},
+  option: {flexGrow: 1, minWidth: '23%'},
 });

@@ -11,7 +11,7 @@ interface PhotoImport {
   addPhotos(source: PhotoSource): Promise<void>;
 }
 
-/** The form cannot be saved or left during an import, which would lose the photos. */
+/** Submit and Save draft are disabled during an import, because they would omit its photos. */
 export function usePhotoImport(
   onChange: (photos: FormPhoto[]) => void,
 ): PhotoImport {

@@ -73,7 +73,7 @@ export function StatusHeader(props: StatusHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: {alignItems: 'center'},
+  header: {alignItems: 'center', paddingHorizontal: spacing.md},
   circle: {
     alignItems: 'center',
     backgroundColor: lightTheme.colors.background,

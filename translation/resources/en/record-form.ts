@@ -25,10 +25,6 @@ export const recordForm = {
     refused: 'This wasn’t accepted. Check your answers and submit it again.',
     signedOut: 'You’re not signed in. This stays on your phone until you are.',
   },
-  missing: {
-    title: 'This find is no longer here',
-    message: 'It may have been deleted on another phone.',
-  },
   leave: {
     title: 'Keep what you’ve entered?',
     message: 'A draft stays in your logbook until you’re ready to submit it.',
@@ -48,7 +44,7 @@ export const recordForm = {
   },
   location: {
     accuracy: '{{coordinates}} · within {{distance}}',
-    adjust: 'Tap to move the pin',
+    adjust: 'Tap to adjust',
     move: 'Move the pin',
     place: 'Place the pin',
     useGps: 'Use my position',
@@ -60,7 +56,7 @@ export const recordForm = {
     confirmation: {
       title: 'Is this where and when it was?',
       message:
-        'The pin was placed by GPS at {{coordinates}}. The time is set to: {{time}}. If you’ve moved on since then, correct them first.',
+        'The pin shows where your phone was when you filled this in. If the find was somewhere else, or earlier, correct it first.\n\nWhere: {{coordinates}}\nWhen: {{time}}',
       confirm: 'Yes, submit',
       changeTime: 'Change the date',
     },
@@ -126,7 +122,8 @@ export const recordForm = {
   result: {
     sending: {
       title: 'Sending…',
-      message: 'It’s safe on your phone. You don’t need to wait here.',
+      message:
+        'It’s already safe on your phone, so you don’t need to wait on this screen.',
     },
     submitted: {
       title: 'Record submitted',
@@ -145,11 +142,12 @@ export const recordForm = {
     refused: {
       title: 'This needs a change',
       message:
-        'It wasn’t accepted as it is. Nothing is lost: it’s now a draft.',
+        'It wasn’t accepted as it is. Nothing is lost: it’s a draft in your logbook.',
     },
     signedOut: {
       title: 'Saved on your phone',
-      message: 'Sign in when you have signal, and then submit it.',
+      message:
+        'It hasn’t been sent yet. Sign in when you have signal to submit it.',
     },
     logbook: 'Go to logbook',
     correct: 'Check and correct',
