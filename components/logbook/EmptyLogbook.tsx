@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -12,6 +13,17 @@ import {ErrorState} from '../generic/ErrorState';
 import {LoadingRows} from '../generic/LoadingRows';
 import {useStartRecord} from '../onboarding/use-start-record';
 import {useLogbookStatus} from './use-logbook-status';
+import type {LogbookStatus} from './use-logbook-status';
+
+/** Once the logbook has loaded, a background refresh does not show as loading. */
+function useSettledStatus(): LogbookStatus {
+  const status = useLogbookStatus();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (status === 'loaded' && !hasLoaded) {
+    setHasLoaded(true);
+  }
+  return hasLoaded && status === 'loading' ? 'loaded' : status;
+}
 
 /** Says why the logbook has no entries, and what to do next. */
 export function EmptyLogbook(): ReactElement {
@@ -19,6 +31,7 @@ export function EmptyLogbook(): ReactElement {
   const navigation = useNavigation();
   const {account} = useServices();
   const startRecord = useStartRecord();
+  const status = useSettledStatus();
   const identifyButton = (
     <Button
       variant="text"
@@ -27,7 +40,7 @@ export function EmptyLogbook(): ReactElement {
     />
   );
 
-  switch (useLogbookStatus()) {
+  switch (status) {
     case 'loading':
       return (
         <View style={styles.loading}>

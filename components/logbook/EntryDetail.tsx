@@ -7,6 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import {selectIsSending} from '../../store/logbook-selectors';
 import {spacing} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
+import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
 import {DateTile} from '../generic/DateTile';
 import {Divider} from '../generic/Divider';
@@ -99,6 +100,14 @@ export function EntryDetail({
           <EntryLocation item={item} />
         </Column>
         {children}
+        {/* The conflict's two choices take the footer. */}
+        {item.conflict === 'version_conflict' && (
+          <Button
+            variant="dangerText"
+            label={t('common.delete')}
+            onPress={actions.deleteEntry}
+          />
+        )}
       </Column>
     </Screen>
   );

@@ -5,16 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../generic/Button';
 import type {ButtonProps} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import type {EntryActionProps} from './use-entry-actions';
 
-/** Null during a version conflict, whose two choices are shown together in its notice. */
-function usePrimaryButton({
-  item,
-  actions,
-}: EntryActionProps): ButtonProps | null {
+function usePrimaryButton({item, actions}: EntryActionProps): ButtonProps {
   const {t} = useTranslation(undefined, {keyPrefix: 'logbook'});
   if (item.canEdit) {
     const editKey = item.kind === 'record' ? 'editRecord' : 'editSurvey';
@@ -26,27 +21,39 @@ function usePrimaryButton({
   if (item.badge === 'queued') {
     return {icon: RotateCw, label: t('retryNow'), onPress: actions.retryEntry};
   }
-  return item.conflict === 'version_conflict'
-    ? null
-    : {
-        icon: Copy,
-        label: t('actions.copyAsDraft'),
-        onPress: actions.copyAsDraft,
-      };
+  return {
+    icon: Copy,
+    label: t('actions.copyAsDraft'),
+    onPress: actions.copyAsDraft,
+  };
 }
 
-export function EntryFooter(props: EntryActionProps): ReactElement {
+export function EntryFooter({item, actions}: EntryActionProps): ReactElement {
   const {t} = useTranslation();
-  const primaryButton = usePrimaryButton(props);
-  const deleteButton: ButtonProps = {
-    variant: 'danger',
-    icon: Trash,
-    label: t('common.delete'),
-    onPress: props.actions.deleteEntry,
-  };
-  return primaryButton ? (
-    <ButtonRow secondary={deleteButton} primary={primaryButton} />
-  ) : (
-    <Button {...deleteButton} />
+  const primaryButton = usePrimaryButton({item, actions});
+  if (item.conflict === 'version_conflict') {
+    return (
+      <ButtonRow
+        secondary={{
+          label: t('logbook.actions.keepTheirs'),
+          onPress: actions.discardMyChanges,
+        }}
+        primary={{
+          label: t('logbook.actions.sendMine'),
+          onPress: actions.sendMyChanges,
+        }}
+      />
+    );
+  }
+  return (
+    <ButtonRow
+      secondary={{
+        variant: 'danger',
+        icon: Trash,
+        label: t('common.delete'),
+        onPress: actions.deleteEntry,
+      }}
+      primary={primaryButton}
+    />
   );
 }

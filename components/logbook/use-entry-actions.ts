@@ -1,14 +1,13 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {LogbookItem} from '../../models/logbook-item';
 import {useServices} from '../../store/hooks';
 import type {logbook} from '../../translation/resources/en/logbook';
 import type {ButtonVariant} from '../generic/Button';
-import {useDialog} from '../generic/DialogProvider';
 import {useToast} from '../generic/ToastProvider';
 import {useConfirmation} from '../generic/use-confirmation';
+import {useStorageAction} from '../generic/use-storage-action';
 
 type Action = () => Promise<void>;
 
@@ -28,31 +27,11 @@ export interface EntryActionProps {
   actions: EntryActions;
 }
 
-/** The returned function ignores a second press while an action runs, and reports a storage failure. */
-function useActionRunner(): (action: Action) => Promise<void> {
-  const {t} = useTranslation();
-  const showDialog = useDialog();
-  const isRunning = useRef(false);
-  return async action => {
-    if (isRunning.current) {
-      return;
-    }
-    isRunning.current = true;
-    await action().catch(() =>
-      showDialog({
-        ...t('common.saveFailed', {returnObjects: true}),
-        actions: [{id: 'ok', label: t('common.ok')}],
-      }),
-    );
-    isRunning.current = false;
-  };
-}
-
 export function useEntryActions(item: LogbookItem): EntryActions {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {records} = useServices();
-  const runAction = useActionRunner();
+  const {account, records} = useServices();
+  const runAction = useStorageAction();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const {id} = item;
@@ -82,6 +61,15 @@ export function useEntryActions(item: LogbookItem): EntryActions {
     if (await confirmAction(isRecord ? 'deleteRecord' : 'deleteSurvey')) {
       await records.deleteEntry(id);
       navigation.goBack();
+    }
+  }
+
+  // `records.retryEntry` resets the failure counts, so a failing photo would never be flagged.
+  async function retryEntry(): Promise<void> {
+    if (item.needsAttention) {
+      await records.retryEntry(id);
+    } else {
+      void account.synchronize();
     }
   }
 
@@ -118,7 +106,7 @@ export function useEntryActions(item: LogbookItem): EntryActions {
   return {
     editEntry: () => runAction(editEntry),
     deleteEntry: () => runAction(deleteEntry),
-    retryEntry: () => runAction(() => records.retryEntry(id)),
+    retryEntry: () => runAction(retryEntry),
     returnToDraft: () => runAction(returnToDraft),
     copyAsDraft: () => runAction(copyAsDraft),
     sendMyChanges: () => runAction(() => records.sendMyChanges(id)),

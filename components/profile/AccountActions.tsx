@@ -9,6 +9,7 @@ import {Button} from '../generic/Button';
 import {Row} from '../generic/Row';
 import {useToast} from '../generic/ToastProvider';
 import {useConfirmation} from '../generic/use-confirmation';
+import {useStorageAction} from '../generic/use-storage-action';
 import {createResetAction} from '../onboarding/navigation-actions';
 
 export function AccountActions(): ReactElement {
@@ -16,6 +17,7 @@ export function AccountActions(): ReactElement {
   const navigation = useNavigation();
   const {auth} = useServices();
   const requestConfirmation = useConfirmation();
+  const runAction = useStorageAction();
   const showToast = useToast();
   const {queuedCount, draftCount} = useAppSelector(selectLogbookTotals);
   const unsentCount = queuedCount + draftCount;
@@ -52,7 +54,7 @@ export function AccountActions(): ReactElement {
         variant="text"
         icon={LogOut}
         label={t('profile.signOut.label')}
-        onPress={signOut}
+        onPress={() => runAction(signOut)}
       />
       <Button
         variant="dangerText"

@@ -15,16 +15,23 @@ import {IconButton} from '../generic/IconButton';
 import {Row} from '../generic/Row';
 import {useRegionName} from '../species-guide/use-region-name';
 
+const MAX_TITLE_LENGTH = 14;
+
 export function ProfileHeader({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const getRegionName = useRegionName();
+  const alias = user.alias ?? '';
   return (
     <Row gap="md">
       <Avatar variant="profile" />
       <Column isFlexible>
-        <AppText role="heading" variant="title" color="primary">
-          {user.alias}
+        <AppText
+          role="heading"
+          variant={alias.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+          font="extraBold"
+          color="primary">
+          {alias}
         </AppText>
         {user.homeRegionId !== null && (
           <Row gap="xs">

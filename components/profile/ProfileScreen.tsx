@@ -18,6 +18,7 @@ import {Screen} from '../generic/Screen';
 import {ScreenTitle} from '../generic/ScreenTitle';
 import {Section} from '../generic/Section';
 import {LegalLinks} from '../onboarding/LegalLinks';
+import {OperatorContact} from '../onboarding/OperatorContact';
 import {VerificationQueueLink} from '../verification/VerificationQueueLink';
 import {AccountActions} from './AccountActions';
 import {AccountSettings} from './AccountSettings';
@@ -39,6 +40,7 @@ function SettingsSections({user}: {user: User | null}): ReactElement {
       <Section title={t('profile.about')}>
         <LegalLinks />
       </Section>
+      <OperatorContact />
     </>
   );
 }

@@ -114,7 +114,9 @@ test('logbook with an unsent edit', async ({createAccount, openPhone}) => {
     mutationId: crypto.randomUUID(),
   });
   await phone.goOnline();
-  await phone.getButton(t('logbook.actions.sendMine')).scrollIntoViewIfNeeded();
+  await phone
+    .getText(t('logbook.detail.otherVersion'))
+    .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'logbook-record-conflict');
   await phone.tapButton(t('common.back'));
   await captureScreen(phone, 'logbook-attention');

@@ -85,6 +85,19 @@ describe('a queued record', () => {
     expect(screen.getByText('Draft')).toBeVisible();
   });
 
+  test('has its photo flagged when manual retries keep failing', async () => {
+    app.network.failRequests('POST /photos', 'server_error');
+    await app.submitRecord(THORNBACK_RAY, 1);
+    await openEntry(app);
+
+    const failureCount = app.network.getRequests('POST /photos').length;
+    for (let count = failureCount; count < MAX_PHOTO_FAILURE_COUNT; count++) {
+      await pressButton('Retry now');
+    }
+
+    expect(screen.getByRole('button', {name: 'Remove photo 1'})).toBeVisible();
+  });
+
   test('cannot return to draft once its request was sent', async () => {
     app.network.failRequests('POST /records', 'server_error');
     await app.submitRecord(THORNBACK_RAY);

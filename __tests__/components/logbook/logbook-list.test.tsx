@@ -20,6 +20,13 @@ jest.useFakeTimers();
 
 let app: TestApp;
 
+async function pullToRefresh() {
+  act(() => {
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+  });
+  await settleApp();
+}
+
 beforeEach(async () => {
   app = await startRecorderApp();
 });
@@ -44,6 +51,15 @@ describe('a logbook without entries', () => {
 
     expect(screen.getByLabelText('Loading')).toBeVisible();
     expect(screen.queryByText('No finds yet')).toBeNull();
+  });
+
+  test('does not show as loading during a later refresh', async () => {
+    await openLogbook(app);
+    app.network.holdRequests('GET /records');
+
+    await pullToRefresh();
+
+    expect(screen.getByText('No finds yet')).toBeVisible();
   });
 
   test('retries a failed download', async () => {
@@ -128,10 +144,7 @@ describe('a logbook with entries', () => {
     await openLogbook(app);
     addServerRecord(app, {speciesId: 'spotted-ray'});
 
-    act(() => {
-      screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
-    });
-    await settleApp();
+    await pullToRefresh();
 
     expect(getRowTitles()).toContain('Spotted ray');
   });

@@ -144,6 +144,16 @@ test('sign-out warns with the number of unsent finds', async () => {
   expect(screen.getByText(/2 finds haven’t been sent/)).toBeOnTheScreen();
 });
 
+test('a sign-out that could not be stored is reported', async () => {
+  await openProfile();
+  await pressButton('Sign out');
+  app.adapters.storage.shouldFailWrite = () => true;
+
+  await pressButton('Sign out now');
+
+  expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen();
+});
+
 describe('account deletion', () => {
   beforeEach(async () => {
     await openProfile();

@@ -90,7 +90,8 @@ export const logbook = {
     accuracy: 'within {{distance}}',
     timeWithOffset: '{{time}} (UTC{{offset}})',
     otherVersion: 'What their version says',
-    queued: 'It’s safe on this phone, and sends while the app is open.',
+    queued:
+      'It’s safe on this phone. It will send when you have signal and the app is open.',
     unsentEdit: 'These changes haven’t been submitted yet.',
     rejected:
       'You keep any card it earned. To correct it, copy it as a new draft.',
@@ -103,7 +104,7 @@ export const logbook = {
     title: 'Who can see this',
     unsent: 'Only you, until it has been sent.',
     public:
-      'Everyone can see the species, date and photos, with the location rounded to about 1 km. Your notes stay private.',
+      'Everyone can see the species, date and photos, with the location rounded to about 1 km. Only project staff see your notes.',
     count_only:
       'To protect the animals, the community map shows it only as a count in a square of about 10 km.',
     rejected: 'Only you and project staff. Rejected records are never public.',
