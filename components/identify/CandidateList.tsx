@@ -9,25 +9,28 @@ import {SelectedCandidate} from './SelectedCandidate';
 
 interface CandidateListProps {
   candidates: Candidate[];
+  isUncertain: boolean;
   selectedSpeciesId: string;
   onSelect: (candidate: Candidate) => void;
 }
 
 export function CandidateList({
   candidates,
+  isUncertain,
   selectedSpeciesId,
   onSelect,
 }: CandidateListProps): ReactElement {
   const {t} = useTranslation();
+  const firstLabelKey = isUncertain
+    ? 'identify.result.bestGuess'
+    : 'identify.result.bestMatch';
   return (
     <Column gap="md" role="radiogroup" aria-label={t('records.fields.species')}>
       {candidates.map((candidate, index) => {
         const {speciesId, eggCase} = candidate;
         const isSelected = speciesId === selectedSpeciesId;
         const rankLabel = t(
-          index === 0
-            ? 'identify.result.bestMatch'
-            : 'identify.result.alsoPossible',
+          index === 0 ? firstLabelKey : 'identify.result.alsoPossible',
         );
         return (
           <OptionFrame

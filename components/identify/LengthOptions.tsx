@@ -15,8 +15,8 @@ import {OptionCard} from './OptionCard';
 import type {OptionListProps} from './option-list-props';
 import {UnknownOption} from './UnknownOption';
 
-const THUMBNAIL_SIZE = 44;
-const MAX_THUMBNAIL_PADDING = 10;
+const THUMBNAIL_SIZE = 36;
+const MAX_THUMBNAIL_PADDING = 8;
 
 interface LengthOptionsProps extends OptionListProps {
   /** The answer to the shape question, which selects the pictures. */

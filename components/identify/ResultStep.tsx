@@ -75,6 +75,7 @@ export function ResultStep({
 
         <CandidateList
           candidates={candidates}
+          isUncertain={isUncertain}
           selectedSpeciesId={speciesId}
           onSelect={setCandidate}
         />

@@ -90,8 +90,7 @@ export const cardFacts = {
     diet: 'Crabs and octopus',
     firstFact:
       'When threatened, it gulps water and swells up, so it is hard to pull from a crevice.',
-    secondFact:
-      'It can lie still for days at a time, which earned it the nickname sleepy Joe.',
+    secondFact: 'Nicknamed sleepy Joe, it can lie still for days at a time.',
   },
   'blackmouth-catshark': {
     diet: 'Shrimps and small fish',

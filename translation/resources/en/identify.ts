@@ -59,7 +59,7 @@ export const identify = {
       purse: {label: 'Purse', description: 'Slim, like a vase'},
       spiral: {label: 'Spiral', description: 'Like a corkscrew'},
       oval: {label: 'Oval', description: 'A rounded pouch'},
-      spindle: {label: 'Spindle', description: 'Tapered, like a leaf'},
+      spindle: {label: 'Spindle', description: 'Like a leaf'},
     },
     tendrils: {
       long_curled: {label: 'Long', description: 'Curly threads'},
@@ -99,6 +99,7 @@ export const identify = {
     uncertainTitle: '{{total}} close matches',
     startAgain: 'Start again',
     bestMatch: 'Best match',
+    bestGuess: 'Best guess, not certain',
     alsoPossible: 'Also possible',
     uncertain:
       'Your answers fit {{total}} species. Compare the pictures, and add a photo to your record.',

@@ -1,4 +1,4 @@
-/** By species id. `otherNames` is a comma-separated list of the names used in this language. */
+/** By species id. `otherNames` is a comma-separated list of the names used in this language, and may be empty. */
 export const species = {
   'smallspotted-catshark': {
     otherNames: 'Lesser spotted dogfish, rough hound',
@@ -31,7 +31,7 @@ export const species = {
       'Stout and broad-headed, chequered with dark blotches and pale flecks. A dark patch lies below each eye.',
   },
   'whitefin-swellshark': {
-    otherNames: 'Whitefin swell shark',
+    otherNames: '',
     features:
       'Stout and broad-headed, with nine or ten dark saddles and narrow pale edges to the fins.',
   },
@@ -41,12 +41,12 @@ export const species = {
       'Small, slim and greyish, with faint saddles, well-spaced brown spots and whitish specks.',
   },
   'orange-spotted-catshark': {
-    otherNames: 'Rusty catshark',
+    otherNames: '',
     features:
       'Small and pale brown. Its dark brown spots have blurred orange borders.',
   },
   'gulf-catshark': {
-    otherNames: 'Gulf cat shark',
+    otherNames: '',
     features:
       'Small and mottled chocolate brown, with faint saddles and many little white spots.',
   },
@@ -71,7 +71,7 @@ export const species = {
       'Long, slim and grey-brown, with a faint collar and many dark brown spots.',
   },
   'collared-carpetshark': {
-    otherNames: 'Collar carpetshark',
+    otherNames: '',
     features:
       'Long and slim, with a sharp-edged, unspotted brown collar and a few large dark spots.',
   },
@@ -96,7 +96,7 @@ export const species = {
       'Huge and grey-brown, with gill slits that almost circle the head. Snout, dorsal fin and tail tip may all break the surface.',
   },
   'whale-shark': {
-    otherNames: 'Whaleshark',
+    otherNames: '',
     features:
       'Huge, with a wide flat head and a grid of white spots and lines on a dark back.',
   },
@@ -201,7 +201,7 @@ export const species = {
       'Slim and blunt-headed, with bright white tips on the first dorsal fin and tail. Often rests on the bottom.',
   },
   'lemon-shark': {
-    otherNames: 'Atlantic lemon shark',
+    otherNames: '',
     features:
       'Stocky and yellowish brown, with a short snout and two dorsal fins of almost equal size.',
   },
@@ -226,7 +226,7 @@ export const species = {
       'Slim and plain grey, with a long snout, a small second dorsal fin and a deeply notched tail.',
   },
   'starry-smoothhound': {
-    otherNames: 'Starry smooth-hound, smut',
+    otherNames: 'Smut',
     features:
       'Grey, usually with small white spots, though some have none. Two large dorsal fins and flat teeth.',
   },
@@ -261,7 +261,7 @@ export const species = {
       'Massive and mottled grey-brown, with a rounded snout, tiny eyes and two small, low dorsal fins.',
   },
   angelshark: {
-    otherNames: 'Monkfish, angel shark',
+    otherNames: 'Monkfish',
     features:
       'Flat and sand-coloured, with the mouth at the very front. Unlike a ray’s, its wings are separate from the head.',
   },
@@ -391,7 +391,7 @@ export const species = {
       'Very large, with a long pointed snout and olive-green eyes. Each wing has a cluster of pale spots.',
   },
   'longnosed-skate': {
-    otherNames: 'Long-nosed skate',
+    otherNames: '',
     features:
       'An extremely long, narrow snout, deeply curved front edges and a dark underside.',
   },
@@ -411,7 +411,7 @@ export const species = {
       'Small, rounded and prickly, with a short snout whose tip is dark underneath.',
   },
   'whitespotted-skate': {
-    otherNames: 'White-spotted skate',
+    otherNames: '',
     features:
       'Yellowish brown with small white spots and a moderately long, pointed snout.',
   },
@@ -546,7 +546,7 @@ export const species = {
       'Silvery with dark blotches, large wing-like fins and a snout shaped like a hoe.',
   },
   rabbitfish: {
-    otherNames: 'Rat fish, rabbit fish',
+    otherNames: 'Rat fish',
     features:
       'Marbled silver and brown, with huge eyes, a tall dorsal spine and a tail that tapers to a thread.',
   },
