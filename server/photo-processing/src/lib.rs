@@ -13,10 +13,13 @@ use image::metadata::Orientation;
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Rgb, RgbImage, guess_format};
 use jpeg_encoder::{ColorType, Encoder};
 
-pub const MAX_MEGAPIXELS: u64 = 50;
-pub const MAX_INPUT_SIDE_PX: u32 = 16_384;
-pub const THUMBNAIL_SIDE_PX: u16 = 400;
+const MAX_MEGAPIXELS: u64 = 50;
+const MAX_INPUT_SIDE_PX: u32 = 16_384;
+const THUMBNAIL_SIDE_PX: u16 = 400;
 const JPEG_QUALITY: u8 = 85;
+const FULL_FILTER: FilterType = FilterType::Lanczos3;
+/// Takes a third of the time of Lanczos3, whose extra sharpness a thumbnail does not need.
+const THUMBNAIL_FILTER: FilterType = FilterType::Hamming;
 
 #[derive(Debug, thiserror::Error)]
 pub enum ProcessingError {
@@ -37,13 +40,13 @@ pub struct ProcessedPhoto {
 pub fn process_photo(bytes: &[u8], max_side_px: u16) -> Result<ProcessedPhoto, ProcessingError> {
     let (decoded, orientation) = decode_image(bytes)?;
     // Rotating after scaling moves fewer pixels.
-    let mut full = DynamicImage::from(scale_down(decoded, max_side_px));
+    let mut full = DynamicImage::from(scale_down(decoded, max_side_px, FULL_FILTER));
     full.apply_orientation(orientation);
     let full = full.into_rgb8();
     let (width, height) = get_dimensions(&full);
     Ok(ProcessedPhoto {
         full_jpeg: encode_jpeg(&full),
-        thumbnail_jpeg: encode_jpeg(&scale_down(full, THUMBNAIL_SIDE_PX)),
+        thumbnail_jpeg: encode_jpeg(&scale_down(full, THUMBNAIL_SIDE_PX, THUMBNAIL_FILTER)),
         width,
         height,
     })
@@ -77,7 +80,7 @@ fn flatten_alpha(image: DynamicImage) -> RgbImage {
     })
 }
 
-fn scale_down(image: RgbImage, max_side_px: u16) -> RgbImage {
+fn scale_down(image: RgbImage, max_side_px: u16, filter: FilterType) -> RgbImage {
     let scale = f64::from(max_side_px) / f64::from(image.width().max(image.height()));
     if scale >= 1.0 {
         return image;
@@ -89,7 +92,7 @@ fn scale_down(image: RgbImage, max_side_px: u16) -> RgbImage {
         .expect("an RgbImage buffer matches its dimensions");
     let mut destination = TypedImage::<U8x3>::from_buffer(width, height, &mut scaled)
         .expect("an RgbImage buffer matches its dimensions");
-    let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::Lanczos3));
+    let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(filter));
     Resizer::new()
         .resize_typed(&source, &mut destination, &options)
         .expect("resizing without a crop box is infallible");
