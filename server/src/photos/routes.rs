@@ -1,4 +1,3 @@
-use actix_multipart::form::MultipartForm;
 use actix_web::http::header::{self, ContentType};
 use actix_web::web::{Data, Path, Query};
 use actix_web::{HttpResponse, delete, get, post};
@@ -52,10 +51,10 @@ struct PhotoQuery {
 async fn upload_photo(
     state: Data<AppState>,
     user: AuthenticatedUser,
-    form: MultipartForm<PhotoUpload>,
+    upload: PhotoUpload,
 ) -> ApiResult<HttpResponse> {
-    let upload = store_photo(&state, user.id, form.into_inner());
-    let outcome = apply_timeout("storing the photo", REQUEST_TIMEOUT, upload).await??;
+    let operation = store_photo(&state, user.id, upload);
+    let outcome = apply_timeout("storing the photo", REQUEST_TIMEOUT, operation).await??;
     Ok(match outcome {
         UploadOutcome::Created(photo) => HttpResponse::Created().json(photo),
         UploadOutcome::AlreadyStored(photo) => HttpResponse::Ok().json(photo),

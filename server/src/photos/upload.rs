@@ -35,7 +35,6 @@ pub async fn store_photo(
     user_id: Uuid,
     upload: PhotoUpload,
 ) -> ApiResult<UploadOutcome> {
-    upload.check_file_size()?;
     let (id, record_id) = (*upload.photo_id, *upload.record_id);
     let stored_photo =
         check_upload(&mut *state.pool.acquire().await?, user_id, id, record_id).await?;

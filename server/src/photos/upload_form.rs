@@ -2,8 +2,10 @@ use actix_multipart::MultipartError;
 use actix_multipart::form::bytes::Bytes;
 use actix_multipart::form::text::Text;
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
-use actix_web::ResponseError;
+use actix_web::dev::Payload;
 use actix_web::http::StatusCode;
+use actix_web::{FromRequest, HttpRequest};
+use futures_util::future::LocalBoxFuture;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -30,13 +32,21 @@ pub struct PhotoUpload {
     pub file: Bytes,
 }
 
-impl PhotoUpload {
-    /// The form's own limit covers all fields together, so it is slightly higher than the file's.
-    pub fn check_file_size(&self) -> ApiResult<()> {
-        if self.file.data.len() > LIMITS.max_photo_bytes {
-            return Err(build_size_error());
-        }
-        Ok(())
+/// `MultipartFormConfig::error_handler` is not used, because Content-Type errors bypass it.
+impl FromRequest for PhotoUpload {
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        let form = MultipartForm::<Self>::from_request(request, payload);
+        Box::pin(async move {
+            let upload = form.await.map_err(convert_error)?.into_inner();
+            // The form's own limit covers all fields together, so it is slightly higher.
+            if upload.file.data.len() > LIMITS.max_photo_bytes {
+                return Err(build_size_error());
+            }
+            Ok(upload)
+        })
     }
 }
 
@@ -45,17 +55,18 @@ pub fn build_multipart_config() -> MultipartFormConfig {
     MultipartFormConfig::default()
         .total_limit(max_form_bytes)
         .memory_limit(max_form_bytes)
-        .error_handler(|error, _| convert_error(error).into())
 }
 
-fn convert_error(error: MultipartError) -> ApiError {
-    match error {
-        _ if error.status_code() == StatusCode::PAYLOAD_TOO_LARGE => build_size_error(),
-        MultipartError::MissingField(name) => {
-            FieldError::new(&name, FieldErrorCode::Required, "is required").into()
+fn convert_error(error: actix_web::Error) -> ApiError {
+    if error.as_response_error().status_code() == StatusCode::PAYLOAD_TOO_LARGE {
+        return build_size_error();
+    }
+    match error.as_error() {
+        Some(MultipartError::MissingField(name)) => {
+            FieldError::new(name, FieldErrorCode::Required, "is required").into()
         }
-        MultipartError::Field { name, .. } => {
-            FieldError::new(&name, FieldErrorCode::Invalid, "must be a UUID").into()
+        Some(MultipartError::Field { name, .. }) => {
+            FieldError::new(name, FieldErrorCode::Invalid, "must be a UUID").into()
         }
         _ => ApiError::BadRequest(error.to_string()),
     }

@@ -227,7 +227,20 @@ async fn malformed_form_names_the_field() {
 }
 
 #[tokio::test]
-async fn large_upload_with_an_expired_token_receives_its_401() {
+async fn unnamed_part_or_non_multipart_body_is_a_bad_request() {
+    let app = TestApp::start().await;
+    let user = app.sign_in().await;
+
+    user.post_photo_form(&[("", b"1")])
+        .await
+        .assert_error(400, "bad_request");
+    user.post("/photos", &json!({}))
+        .await
+        .assert_error(400, "bad_request");
+}
+
+#[tokio::test]
+async fn large_upload_with_a_revoked_token_receives_its_401() {
     let app = TestApp::start().await;
     let user = app.sign_in().await;
     user.delete("/auth/session").await.assert_status(204);
