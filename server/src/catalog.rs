@@ -1,9 +1,12 @@
 //! The JSON files in `catalog/`, which the app reads too. They are embedded at compile time.
 
+use std::collections::HashMap;
 use std::sync::LazyLock;
 
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+use crate::users::Language;
 
 macro_rules! embed_catalog_file {
     ($file_name:literal) => {
@@ -19,6 +22,15 @@ pub static LIMITS: LazyLock<Limits> = embed_catalog_file!("limits.json");
 pub static PROJECTS: LazyLock<Vec<Project>> = embed_catalog_file!("projects.json");
 pub static SPECIES: LazyLock<Vec<Species>> = embed_catalog_file!("species.json");
 static REGIONS: LazyLock<RegionCollection> = embed_catalog_file!("regions.json");
+static REJECT_REASONS: LazyLock<Vec<HashMap<Language, String>>> =
+    embed_catalog_file!("reject-reasons.json");
+
+type SpeciesNames = LazyLock<HashMap<String, String>>;
+static DUTCH_NAMES: SpeciesNames = embed_catalog_file!("species-names/nl.json");
+static FRENCH_NAMES: SpeciesNames = embed_catalog_file!("species-names/fr.json");
+static GERMAN_NAMES: SpeciesNames = embed_catalog_file!("species-names/de.json");
+static PORTUGUESE_NAMES: SpeciesNames = embed_catalog_file!("species-names/pt.json");
+static SPANISH_NAMES: SpeciesNames = embed_catalog_file!("species-names/es.json");
 
 pub fn get_project(id: ProjectId) -> &'static Project {
     PROJECTS
@@ -29,6 +41,26 @@ pub fn get_project(id: ProjectId) -> &'static Project {
 
 pub fn find_species(id: &str) -> Option<&'static Species> {
     SPECIES.iter().find(|species| species.id == id)
+}
+
+pub fn find_common_name(species: &'static Species, language: Language) -> Option<&'static str> {
+    let names = match language {
+        Language::En => return Some(&species.common_name),
+        Language::Fr => &FRENCH_NAMES,
+        Language::Es => &SPANISH_NAMES,
+        Language::Pt => &PORTUGUESE_NAMES,
+        Language::Nl => &DUTCH_NAMES,
+        Language::De => &GERMAN_NAMES,
+    };
+    names.get(&species.id).map(String::as_str)
+}
+
+/// A common reason is stored as its English text. Any other reason is returned unchanged.
+pub fn translate_reject_reason(reason: &str, language: Language) -> &str {
+    REJECT_REASONS
+        .iter()
+        .find(|texts| texts[&Language::En] == reason)
+        .map_or(reason, |texts| &texts[&language])
 }
 
 pub fn is_region_id(id: &str) -> bool {

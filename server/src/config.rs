@@ -8,6 +8,7 @@ use url::Url;
 
 use crate::auth::OidcConfig;
 use crate::database::DatabaseConfig;
+use crate::mail::MailConfig;
 use crate::operator::Operator;
 
 #[derive(Clone, clap::Parser)]
@@ -15,6 +16,9 @@ use crate::operator::Operator;
 pub struct ServeConfig {
     #[command(flatten)]
     pub database: DatabaseConfig,
+
+    #[command(flatten)]
+    pub mail: MailConfig,
 
     #[command(flatten)]
     pub oidc: OidcConfig,

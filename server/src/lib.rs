@@ -18,6 +18,7 @@ pub mod moderation;
 pub mod observation;
 pub mod operator;
 pub mod photos;
+pub mod query_parameters;
 pub mod records;
 pub mod routes;
 pub mod startup;

@@ -14,7 +14,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::config::ServeConfig;
 use crate::http::{self, middleware, rate_limit};
-use crate::jobs::{self, DeletePhotoFiles};
+use crate::jobs::{self, DeletePhotoFiles, SendDecisionMail};
 use crate::state::AppState;
 use crate::{database, events, photos, routes};
 
@@ -82,6 +82,7 @@ fn spawn_background_tasks(state: &Data<AppState>) -> JoinSet<()> {
     let mut tasks = JoinSet::new();
     tasks.spawn(events::run_change_listener(state.clone()));
     tasks.spawn(jobs::run_worker::<DeletePhotoFiles>(state.clone()));
+    tasks.spawn(jobs::run_worker::<SendDecisionMail>(state.clone()));
     tasks.spawn(jobs::run_periodic_purge(state.clone()));
     tasks
 }

@@ -8,6 +8,7 @@ use crate::auth::{AccessTokenCodec, OidcClient};
 use crate::config::ServeConfig;
 use crate::events::EventHub;
 use crate::http::rate_limit::RateLimits;
+use crate::mail::Mailer;
 use crate::photos::{PhotoProcessor, PhotoStorage};
 
 /// What handlers and background tasks share, as `web::Data<AppState>`.
@@ -16,6 +17,7 @@ pub struct AppState {
     pub pool: PgPool,
     pub access_tokens: AccessTokenCodec,
     pub events: EventHub,
+    pub mailer: Mailer,
     pub oidc: OidcClient,
     pub photo_processor: PhotoProcessor,
     pub photo_storage: PhotoStorage,
@@ -29,6 +31,7 @@ impl AppState {
         Ok(Self {
             access_tokens: AccessTokenCodec::new(&config.jwt_secret)?,
             events: EventHub::default(),
+            mailer: Mailer::new(&config.mail, &config.operator)?,
             oidc: OidcClient::new(config.oidc.clone())?,
             photo_processor: PhotoProcessor::new(config.get_worker_count()),
             photo_storage: PhotoStorage::new(store),

@@ -27,11 +27,14 @@ pub fn build_serve_arguments(database: &TestDatabase, overrides: &[&str]) -> Vec
         ("database-url", database.url.as_str()),
         ("database-pool-size", "5"),
         ("jwt-secret", JWT_SECRET),
+        ("mail-from", "Strandline <records@example.org>"),
         ("oidc-client-id", super::oidc_provider::CLIENT_ID),
         ("oidc-issuer", OIDC_ISSUER),
         ("operator-contact-email", "operator@example.org"),
         ("operator-name", "Test Operator"),
         ("shutdown-timeout-seconds", "0"),
+        // Never contacted: a test that shortens the mail delay sets its own server.
+        ("smtp-url", "smtp://mail.invalid"),
         ("worker-count", "1"),
     ];
     let defaults = defaults
