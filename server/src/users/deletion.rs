@@ -44,7 +44,9 @@ async fn anonymise_entries(connection: &mut PgConnection, user_id: Uuid) -> sqlx
     .execute(&mut *connection)
     .await?;
     sqlx::query!(
-        "UPDATE surveys SET user_id = NULL, notes = '', revision = 0, last_mutation_id = NULL
+        "UPDATE surveys
+         SET user_id = NULL, notes = '', revision = 0, last_mutation_id = NULL,
+             was_author_suspended = (SELECT is_suspended FROM users WHERE id = $1)
          WHERE user_id = $1",
         user_id
     )
