@@ -17,7 +17,7 @@ export const legal = {
       },
       {
         heading: 'Open data',
-        text: 'Verified public reports are published for research under the Creative Commons Attribution 4.0 licence (CC BY 4.0). The published data adds the count, how sure you were, whether a case was hatched, empty or underwater, size, behaviour, group size, direction of travel, and a survey’s duration and number of searchers. Copies that others have already downloaded can’t be recalled.',
+        text: 'Verified public reports are published for research under the Creative Commons Attribution 4.0 licence (CC BY 4.0). The published data adds the count, how sure you were, whether a case was hatched, empty or underwater, size, behaviour, group size, direction of travel, and a survey’s duration and number of searchers. A search that found nothing is published with its date and a location rounded to about 1 km. Copies that others have already downloaded can’t be recalled.',
       },
       {
         heading: 'Keeping it friendly',
