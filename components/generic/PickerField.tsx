@@ -53,7 +53,7 @@ export function PickerField<Value extends string>({
       onValueChange={selectedValue => onChange(selectedValue || null)}
       dropdownIconColor={colors.muted}
       itemStyle={styles.item}
-      style={styles.picker}>
+      style={[styles.picker, !value && styles.placeholder]}>
       {placeholder === undefined ? null : (
         <Picker.Item label={placeholder} value="" />
       )}
@@ -118,5 +118,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     fontSize: typography.value.fontSize,
     minHeight: MIN_TARGET_SIZE,
   },
+  placeholder: {color: colors.muted, fontFamily: fonts.regular},
   item: {color: colors.text, fontFamily: fonts.semiBold},
 }));

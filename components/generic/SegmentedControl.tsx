@@ -56,6 +56,7 @@ export function SegmentedControl<Value>({
 const useStyles = createThemedStyles(({colors}) => ({
   track: {
     backgroundColor: colors.surface,
+    columnGap: spacing.xs,
     borderRadius: radii.input,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -63,6 +64,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   target: {flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs},
   segment: {
+    backgroundColor: colors.background,
     borderRadius: radii.input - spacing.xs,
     flexGrow: 1,
     justifyContent: 'center',

@@ -23,10 +23,13 @@ function parseCalendarDate(text: string): Date {
 }
 
 /** Returns a function that formats a local date as "Today", "Yesterday", "15 Aug" or "15 Aug 2025". */
-export function useRelativeDateFormatter(): (text: string) => string {
+export function useRelativeDateFormatter(): (
+  text: string,
+  isYearKnown?: boolean,
+) => string {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  return text => {
+  return (text, isYearKnown = false) => {
     const date = parseCalendarDate(text);
     const today = parseCalendarDate(createObservedAt(Date.now()));
     const ageDays = (today.getTime() - date.getTime()) / DAY_MS;
@@ -34,6 +37,6 @@ export function useRelativeDateFormatter(): (text: string) => string {
       return t(ageDays === 0 ? 'common.today' : 'common.yesterday');
     }
     const isCurrentYear = date.getUTCFullYear() === today.getUTCFullYear();
-    return formatDate(text, isCurrentYear ? 'dayMonth' : 'date');
+    return formatDate(text, isYearKnown || isCurrentYear ? 'dayMonth' : 'date');
   };
 }

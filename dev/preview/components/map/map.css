@@ -38,3 +38,8 @@
   left: 9px;
   font: 12px/16px Figtree-SemiBold;
 }
+
+/* Leaflet raises every SVG in the map pane, which would reorder the layers of a marker. */
+.leaflet-map-pane .leaflet-marker-icon svg {
+  z-index: auto;
+}
