@@ -39,7 +39,9 @@ export function createSpeciesIndex(
         species.commonName,
         species.scientificName,
         ...alternativeNames,
-      ].map(normalizeSearchText),
+      ]
+        .map(normalizeSearchText)
+        .filter(name => name !== ''),
     }));
 }
 

@@ -41,6 +41,10 @@ describe('searchSpecies', () => {
     expect(searchIds('')).toHaveLength(SPECIES.length);
   });
 
+  it('does not rank a species without alternative names first for an empty query', () => {
+    expect(searchIds('')[0]).toBe('angelshark');
+  });
+
   it('sorts equally relevant species by display name', () => {
     expect(searchIds('sphyrna')).toEqual([
       'great-hammerhead',
