@@ -9,6 +9,7 @@ import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
+import {useReasonText} from '../generic/use-reason-text';
 import {ProblemNotice} from './ProblemNotice';
 import type {EntryActionProps} from './use-entry-actions';
 
@@ -18,6 +19,7 @@ export function EntryNotice({
   actions,
 }: EntryActionProps): ReactElement | null {
   const {t} = useTranslation();
+  const getReasonText = useReasonText();
   const problem = getProblem(item);
   const reason = getRejectReason(item);
   if (problem !== null) {
@@ -29,7 +31,7 @@ export function EntryNotice({
         <Banner
           tone="danger"
           icon={CircleX}
-          message={t('logbook.reason', {reason})}
+          message={t('logbook.reason', {reason: getReasonText(reason)})}
         />
         <AppText variant="small" color="muted">
           {t('logbook.detail.rejected')}

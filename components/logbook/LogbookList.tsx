@@ -28,6 +28,10 @@ interface LogbookListProps {
   emptyState: ReactElement;
 }
 
+function hasMonthHeadings(sortOrder: SortOrder): boolean {
+  return sortOrder === 'newest' || sortOrder === 'oldest';
+}
+
 function useListEntries(
   items: LogbookItem[],
   sortOrder: SortOrder,
@@ -35,7 +39,7 @@ function useListEntries(
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   return useMemo(() => {
-    if (sortOrder === 'newest' || sortOrder === 'oldest') {
+    if (hasMonthHeadings(sortOrder)) {
       return groupByMonth(items).flatMap((group): ListEntry[] => [
         {
           kind: 'heading',
@@ -52,7 +56,10 @@ function useListEntries(
   }, [formatDate, items, sortOrder, t]);
 }
 
-function renderEntry({item}: ListRenderItemInfo<ListEntry>): ReactElement {
+function renderEntry({
+  item,
+  extraData: sortOrder,
+}: ListRenderItemInfo<ListEntry>): ReactElement {
   return item.kind === 'heading' ? (
     <AppText
       role="heading"
@@ -63,7 +70,7 @@ function renderEntry({item}: ListRenderItemInfo<ListEntry>): ReactElement {
     </AppText>
   ) : (
     <>
-      <LogbookRow item={item} />
+      <LogbookRow item={item} isYearKnown={hasMonthHeadings(sortOrder)} />
       <Divider />
     </>
   );
@@ -95,6 +102,7 @@ export function LogbookList({
     <FlashList
       ref={listRef}
       data={entries}
+      extraData={sortOrder}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}

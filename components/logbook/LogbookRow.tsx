@@ -22,6 +22,7 @@ import {
   useFormatters,
   useRelativeDateFormatter,
 } from '../generic/use-formatters';
+import {useReasonText} from '../generic/use-reason-text';
 import {useRecordName} from '../generic/use-record-name';
 import {useOpenItem} from './use-open-item';
 
@@ -35,18 +36,17 @@ interface RowProps<Item> {
 
 function ProblemText({item}: {item: LogbookItem}): ReactElement | null {
   const {t} = useTranslation();
+  const getReasonText = useReasonText();
   const problem = getProblem(item);
   const reason = getRejectReason(item);
-  if (problem === null && reason === null) {
-    return null;
-  }
-  return (
+  const text = problem
+    ? t(`logbook.problems.${problem}.title`)
+    : reason && t('logbook.reason', {reason: getReasonText(reason)});
+  return text ? (
     <AppText variant="small" color="danger">
-      {problem
-        ? t(`logbook.problems.${problem}.title`)
-        : t('logbook.reason', {reason})}
+      {text}
     </AppText>
-  );
+  ) : null;
 }
 
 function RecordRow({item, ...rowProps}: RowProps<RecordItem>): ReactElement {
@@ -110,11 +110,17 @@ function SurveyRow({item, ...rowProps}: RowProps<SurveyItem>): ReactElement {
   );
 }
 
-function ItemRow({item}: {item: LogbookItem}): ReactElement {
+interface LogbookRowProps {
+  item: LogbookItem;
+  /** Omits the year, under a heading that states it. */
+  isYearKnown?: boolean;
+}
+
+function ItemRow({item, isYearKnown}: LogbookRowProps): ReactElement {
   const openItem = useOpenItem();
   const formatRelativeDate = useRelativeDateFormatter();
   const rowProps = {
-    caption: formatRelativeDate(item.observedAt),
+    caption: formatRelativeDate(item.observedAt, isYearKnown),
     onPress: () => openItem(item),
   };
   return item.kind === 'record' ? (
