@@ -3,8 +3,8 @@ use std::time::Duration;
 
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
+use sqlx::{PgPool, PgTransaction};
 
 /// Bounds how long a request waits before it answers 503 during an outage.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
@@ -39,6 +39,12 @@ pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
         .run(pool)
         .await
         .context("cannot migrate the database")
+}
+
+/// One snapshot serves all statements of a page, so the loaded rows are the listed ones.
+pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
+    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
+        .await
 }
 
 /// Whether the same statement can succeed later without any change to it.

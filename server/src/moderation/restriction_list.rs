@@ -7,10 +7,11 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use crate::auth::Verifier;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::records::{FindRecord, load_records};
 use crate::state::AppState;
-use crate::verification::{PageQuery, Recorder, begin_snapshot, load_recorders, truncate_page};
+use crate::verification::{PageQuery, Recorder, load_recorders, truncate_page};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(list_restrictions);

@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use crate::auth::AuthenticatedUser;
 use crate::catalog::LIMITS;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::records::{FindRecord, load_records};
 use crate::state::AppState;
@@ -82,10 +83,7 @@ async fn load_change_page(
     after_revision: i64,
     page_size: i64,
 ) -> sqlx::Result<ChangePage> {
-    // One snapshot serves all statements, so the loaded rows are the listed ones.
-    let mut transaction = pool
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
+    let mut transaction = begin_snapshot(pool).await?;
     let mut changes = sqlx::query_file!(
         "src/sync/list_changes.sql",
         user_id,

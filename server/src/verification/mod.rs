@@ -8,7 +8,7 @@ mod recent_decisions;
 mod review_record;
 
 pub use decisions::{VersionPrecondition, lock_reviewable_record};
-pub use paging::{PageQuery, begin_snapshot, truncate_page};
+pub use paging::{PageQuery, truncate_page};
 pub use review_record::{Recorder, load_recorders};
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -5,7 +5,6 @@ use std::str::FromStr;
 
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
-use sqlx::{PgPool, PgTransaction};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -37,12 +36,6 @@ impl PageQuery {
             FieldError::new("cursor", FieldErrorCode::Invalid, requirement)
         })
     }
-}
-
-/// One snapshot serves all statements of a page, so the loaded rows are the listed ones.
-pub async fn begin_snapshot(pool: &PgPool) -> sqlx::Result<PgTransaction<'static>> {
-    pool.begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await
 }
 
 /// `rows` was fetched with a limit of `page_size + 1`. Returns the page's last row if more follow.

@@ -5,10 +5,11 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::paging::{PageQuery, QueueCursor, begin_snapshot, truncate_page};
+use super::paging::{PageQuery, QueueCursor, truncate_page};
 use super::review_record::{ReviewRecord, load_review_records};
 use crate::auth::Verifier;
 use crate::catalog::{self, ProjectId};
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::query_parameters::deserialize_unless_blank;
 use crate::state::AppState;

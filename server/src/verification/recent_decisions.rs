@@ -5,8 +5,9 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::paging::{PageQuery, begin_snapshot, truncate_page};
+use super::paging::{PageQuery, truncate_page};
 use crate::auth::Verifier;
+use crate::database::begin_snapshot;
 use crate::error::ApiResult;
 use crate::records::{FindRecord, HistoryAction, HistoryEntry, load_records};
 use crate::state::AppState;
