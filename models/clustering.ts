@@ -33,8 +33,10 @@ export interface ProjectCount {
 export interface Cluster<Point> {
   position: Position;
   recordCount: number;
-  /** Never empty; the largest count comes first. */
+  /** The largest count comes first. */
   projectCounts: ProjectCount[];
+  /** The project with the largest count. */
+  mainProjectId: ProjectId;
   /** Where the points separate, or null if they share one position. */
   expansionViewport: Viewport | null;
   getPoints(): Point[];
@@ -116,6 +118,7 @@ function createCluster<Point>(
   return {
     position,
     projectCounts,
+    mainProjectId: projectCounts[0]?.projectId ?? 'eggcase',
     recordCount: sumRecordCounts(projectCounts),
     expansionViewport: getExpansionViewport(summary),
     getPoints,

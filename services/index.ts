@@ -7,6 +7,8 @@ import {ignoreError} from './async-tasks';
 import {createAuthService} from './auth-service';
 import type {AuthService} from './auth-service';
 import {createConnectivityService} from './connectivity-service';
+import {createEventService} from './event-service';
+import type {EventService} from './event-service';
 import {createFormService} from './form-service';
 import type {FormService} from './form-service';
 import {createLocationService} from './location-service';
@@ -30,6 +32,7 @@ export interface Services {
   api: ApiClient;
   auth: AuthService;
   cards: {markRevealed(cardId: string): Promise<void>};
+  events: Pick<EventService, 'subscribeToTopic'>;
   forms: FormService;
   isConnected: Observable<boolean>;
   isForeground: Observable<boolean>;
@@ -67,6 +70,12 @@ export function createServices(
     connectivity,
     photos,
   });
+  const events = createEventService(
+    adapters.network,
+    config,
+    connectivity,
+    sessions,
+  );
   let subscriptions: Unsubscribe[] = [];
   let isRunning = false;
 
@@ -104,6 +113,11 @@ export function createServices(
 
   // Subscribed before the store, so that no screen sees one user with another's logbook.
   sessions.state.subscribe(openCurrentAccount);
+  events.subscribeToTopic('profile', refreshProfile);
+  // Every upload causes this message, so it must not override the queue's backoff.
+  events.subscribeToTopic('records', () =>
+    accounts.getAccount().sync?.refreshLogbook(),
+  );
 
   return {
     account: accounts,
@@ -116,6 +130,7 @@ export function createServices(
       markRevealed: cardId =>
         accounts.getAccount().cards.markRevealed(cardId).catch(ignoreError),
     },
+    events,
     forms: createFormService(accounts, photos, settings),
     isConnected: connectivity.isConnected,
     isForeground: connectivity.isForeground,
@@ -127,6 +142,7 @@ export function createServices(
       isRunning = true;
       subscriptions = [
         ...connectivity.startWatching(),
+        ...events.startListening(),
         connectivity.isConnected.subscribe(resumeIfActive),
         connectivity.isForeground.subscribe(resumeIfActive),
         subscribeToSelection(

@@ -17,6 +17,7 @@ export const api = createApi({
   baseQuery: fakeBaseQuery<QueryError>(),
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  tagTypes: ['Community', 'Verification'],
   endpoints: () => ({}),
 });
 

@@ -31,6 +31,12 @@ function connectQueryCache(services: Services, dispatch: AppDispatch): void {
   services.isConnected.subscribe(isConnected =>
     dispatch(isConnected ? onOnline() : onOffline()),
   );
+  services.events.subscribeToTopic('community', () =>
+    dispatch(api.util.invalidateTags(['Community'])),
+  );
+  services.events.subscribeToTopic('verification', () =>
+    dispatch(api.util.invalidateTags(['Verification'])),
+  );
   subscribeToSelection(
     services.auth.state,
     ({user}) => user?.id,
