@@ -99,12 +99,16 @@ function addCountBadge(pin: MarkerAppearance, count: number): MarkerAppearance {
 
 /** A ring for points that zooming separates; otherwise a pin, with a count if it holds several. */
 export function createClusterAppearance(
-  {expansionViewport, projectCounts, recordCount}: Cluster<unknown>,
+  {
+    expansionViewport,
+    mainProjectId,
+    projectCounts,
+    recordCount,
+  }: Cluster<unknown>,
   isSelected: boolean,
 ): MarkerAppearance {
-  const [largestCount] = projectCounts;
-  if (expansionViewport === null && largestCount !== undefined) {
-    const pin = createPinAppearance(largestCount.projectId, isSelected);
+  if (expansionViewport === null) {
+    const pin = createPinAppearance(mainProjectId, isSelected);
     return recordCount > 1 ? addCountBadge(pin, recordCount) : pin;
   }
   return {

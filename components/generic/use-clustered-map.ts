@@ -26,6 +26,8 @@ interface ClusteredMap {
     Pick<MapProps, 'markers' | 'onViewportChange' | 'viewport'>
   >;
   moveMap: (viewport: Viewport) => void;
+  /** Where the user's last gesture left the map, or null if the app has moved it since. */
+  gestureViewport: Viewport | null;
 }
 
 /** Owns a map's viewport and turns any number of points into a bounded number of markers. */
@@ -39,16 +41,32 @@ export function useClusteredMap<Point extends MapPoint>({
 }: ClusteredMapOptions<Point>): ClusteredMap {
   const [requestedViewport, setRequestedViewport] = useState(initialViewport);
   const [visibleViewport, setVisibleViewport] = useState(initialViewport);
+  const [gestureViewport, setGestureViewport] = useState<Viewport | null>(null);
   const index = useMemo(() => createClusterIndex(points), [points]);
   const clusters = useMemo(
     () => index.getClusters(visibleViewport),
     [index, visibleViewport],
   );
   // The map moves only for a new object, and the user may have panned since the last one.
-  const moveMap = useCallback(
-    (viewport: Viewport) => setRequestedViewport({...viewport}),
-    [],
-  );
+  const moveMap = useCallback((viewport: Viewport) => {
+    setRequestedViewport({...viewport});
+    setGestureViewport(null);
+  }, []);
+
+  function handleViewportChange(viewport: Viewport, isGesture: boolean): void {
+    setVisibleViewport(viewport);
+    if (isGesture) {
+      setGestureViewport(viewport);
+    }
+  }
+
+  function selectPin({position, getPoints}: Cluster<Point>): void {
+    onSelect(getPoints());
+    // A selection's card covers the lower part of the map.
+    if (position.lat < visibleViewport.lat) {
+      moveMap({...visibleViewport, lat: position.lat});
+    }
+  }
 
   function createMarker(cluster: Cluster<Point>): MapMarker {
     const {position, expansionViewport, getPoints} = cluster;
@@ -61,7 +79,7 @@ export function useClusteredMap<Point extends MapPoint>({
       accessibilityLabel: getLabel(cluster),
       zIndex: hasSelection ? 2 : 1,
       onPress: () =>
-        expansionViewport ? moveMap(expansionViewport) : onSelect(getPoints()),
+        expansionViewport ? moveMap(expansionViewport) : selectPin(cluster),
     };
   }
 
@@ -69,8 +87,9 @@ export function useClusteredMap<Point extends MapPoint>({
     mapProps: {
       viewport: requestedViewport,
       markers: clusters.map(createMarker),
-      onViewportChange: viewport => setVisibleViewport(viewport),
+      onViewportChange: handleViewportChange,
     },
     moveMap,
+    gestureViewport,
   };
 }

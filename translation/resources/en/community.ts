@@ -1,1 +1,67 @@
-export const community = {};
+export const community = {
+  list: 'List',
+  mapLabel: 'Map of community reports',
+  radius: 'Search radius',
+  allProjects: 'All projects',
+  allSpecies: 'All species',
+  reportCount_one: '{{count, number}} report',
+  reportCount_other: '{{count, number}} reports',
+  searchArea: 'Search this area',
+  useLocation: 'Use my location',
+  roundedLocations: 'Locations are rounded to about {{distance}}.',
+  outdated: 'Can’t update right now. These reports may be out of date.',
+  nearby: {
+    title: 'Recently near you',
+    fallbackTitle: 'Recent reports',
+    seeMap: 'See map',
+    empty: 'No reports within {{distance}} yet. Yours could be the first.',
+    unavailable: 'Reports will appear here when you have a connection.',
+  },
+  fallback: {
+    lastMapCenter: 'Without your location, this is the area you last viewed.',
+    defaultCoast: 'Without your location, this is a coast in {{region}}.',
+  },
+  locationDenied: {
+    title: 'Location is turned off',
+    message:
+      'Allow Strandline to use your location in Settings, or move the map and search there.',
+    openSettings: 'Open Settings',
+  },
+  markers: {
+    user: 'Your location',
+    cluster_one: 'Zoom in on {{count, number}} report',
+    cluster_other: 'Zoom in on {{count, number}} reports',
+    pin_one: '{{project}}: {{count, number}} report',
+    pin_other: '{{project}}: {{count, number}} reports',
+    gridCell_one: '{{project}}: {{count, number}} report in this square',
+    gridCell_other: '{{project}}: {{count, number}} reports in this square',
+  },
+  pinCard: {
+    dateAndDistance: '{{date}} · about {{distance}} away',
+    position: '{{number, number}} of {{total, number}}',
+    previous: 'Previous report',
+    next: 'Next report',
+  },
+  counts: {
+    cellTitle: 'In this square',
+    areaTitle: 'Counted in this area',
+    explanation:
+      'To protect the animals, angling, entanglements and sensitive species appear only as a count for a square about {{distance}} across.',
+  },
+  empty: {
+    title: 'No reports within {{distance}}',
+    message: 'Nobody has shared a find here yet. Yours could be the first.',
+    filteredMessage: 'Nothing here matches your filters.',
+    widenRadius: 'Widen to {{distance}}',
+    clearFilters: 'Clear filters',
+  },
+  report: {
+    date: 'Date',
+    distance: 'Distance',
+    approximateDistance: 'About {{distance}}',
+    author: 'Recorded by',
+    unverified: 'Not checked yet',
+    aboutSpecies: 'About this species',
+    openInLogbook: 'Open in your logbook',
+  },
+};
