@@ -15,6 +15,7 @@ import {
 } from '../../store/logbook-selectors';
 import {selectIsConnected} from '../../store/selectors';
 import {Banner} from '../generic/Banner';
+import {useIsCompact} from '../generic/use-is-compact';
 import {ActionBanner} from './ActionBanner';
 import {useOpenItem} from './use-open-item';
 
@@ -92,9 +93,12 @@ function QueueBanner(): ReactElement | null {
 
 export function SyncBanner(): ReactElement {
   const {attentionCount} = useAppSelector(selectLogbookTotals);
+  const isCompact = useIsCompact();
+  // At large text sizes, two banners would leave no room for the screen's content.
+  const hasQueueBanner = !isCompact || attentionCount === 0;
   return (
     <>
-      <QueueBanner />
+      {hasQueueBanner && <QueueBanner />}
       {attentionCount > 0 && <AttentionBanner count={attentionCount} />}
     </>
   );

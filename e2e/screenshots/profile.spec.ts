@@ -6,6 +6,8 @@ test('profile', async ({openPhone, seedSampleData}) => {
   const {t} = phone;
   await phone.tapButton(t('common.profile'));
   await captureScreen(phone, 'profile');
+  await phone.getText(t('projects.eggcase.name')).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'profile-statistics');
 
   await phone.tapButton(t('profile.edit'));
   await captureScreen(phone, 'profile-edit');

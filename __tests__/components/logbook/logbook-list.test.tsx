@@ -125,7 +125,7 @@ describe('a logbook with entries', () => {
     async searchText => {
       await openLogbook(app);
 
-      await typeText('Search your finds', searchText);
+      await typeText('Search finds', searchText);
 
       expect(getRowTitles()).toEqual(['Thornback ray']);
     },
@@ -133,7 +133,7 @@ describe('a logbook with entries', () => {
 
   test('clears a search that matches nothing', async () => {
     await openLogbook(app);
-    await typeText('Search your finds', 'walrus');
+    await typeText('Search finds', 'walrus');
 
     await pressButton('Show all finds');
 

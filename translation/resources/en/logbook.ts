@@ -1,5 +1,5 @@
 export const logbook = {
-  search: 'Search your finds',
+  search: 'Search finds',
   retryNow: 'Retry now',
   reason: 'Reason: {{reason}}',
   notEntered: 'Not entered',
