@@ -22,15 +22,19 @@ use crate::{database, events, photos, routes};
 pub async fn serve(config: ServeConfig) -> anyhow::Result<()> {
     let store = photos::open_object_store(config.storage_url.as_ref())?;
     let application = Application::build(config, store).await?;
+    application.run_until(listen_for_shutdown_signal()?).await
+}
+
+/// Registers the handlers at once. The future completes at the first SIGINT or SIGTERM.
+pub fn listen_for_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
-    let shutdown_signal = async {
+    Ok(async move {
         tokio::select! {
             _ = interrupt.recv() => {}
             _ = terminate.recv() => {}
         }
-    };
-    application.run_until(shutdown_signal).await
+    })
 }
 
 pub struct Application {
