@@ -173,3 +173,37 @@ test('a double tap on Submit creates one record and stays on its result', async 
   await expect(phone.getText('Record submitted')).toBeVisible();
   expect(await account.listRecords()).toHaveLength(1);
 });
+
+test('at 320 dp and 200% text, the button that leaves the card reveal is in view', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    account: await createAccount(),
+    fontScale: 2,
+    viewport: {width: 320, height: 568},
+  });
+  const form = await openRecordForm(phone, 'eggcase');
+
+  await form.submit();
+
+  await expect(phone.getText('New card unlocked')).toBeVisible();
+  await expect(phone.getButton('Go to logbook')).toBeInViewport({ratio: 1});
+});
+
+test('dragging the slider fills the length', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const phone = await openPhone({account: await createAccount()});
+  await openRecordForm(phone, 'angling');
+  const slider = phone.page.getByLabel('Slider: Length');
+  await slider.hover({position: {x: 10, y: 24}});
+  const {x, y, width} = (await slider.boundingBox())!;
+
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + width, y + 24, {steps: 5});
+  await phone.page.mouse.up();
+
+  await expect(phone.getField('Length')).toHaveValue('900');
+});

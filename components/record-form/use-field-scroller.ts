@@ -9,7 +9,7 @@ const RESIZE_DELAY_MS = 100;
 
 export interface FieldScroller {
   scrollViewRef: RefObject<ScrollView | null>;
-  /** The scroll view's only child. */
+  /** The view from whose top the fields are measured. */
   contentRef: RefObject<View | null>;
   registerField(name: string, view: View | null): void;
   /** Scrolls to whichever of the fields is highest on the screen. */
