@@ -1,0 +1,5 @@
+export const moderation = {
+  blocked: {
+    title: 'Blocages et masquages',
+  },
+};
