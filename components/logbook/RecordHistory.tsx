@@ -6,7 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {FindRecord, HistoryEntry} from '../../models/api-types';
+import type {FindRecord} from '../../models/api-types';
 import {createObservedAt} from '../../models/observed-at';
 import {AppText} from '../generic/AppText';
 import {Column} from '../generic/Column';
@@ -14,8 +14,8 @@ import {IconText} from '../generic/IconText';
 import {Row} from '../generic/Row';
 import {Section} from '../generic/Section';
 import {useRelativeDateFormatter} from '../generic/use-formatters';
+import {useHistoryText} from '../generic/use-history-text';
 import {useIsCompact} from '../generic/use-is-compact';
-import {useSpeciesName} from '../species-guide/use-species-name';
 
 const EVENT_APPEARANCES = {
   submitted: {icon: Send, tone: 'primary'},
@@ -49,23 +49,7 @@ function HistoryRow({action, text, createdAt}: HistoryRowProps): ReactElement {
 
 export function RecordHistory({record}: {record: FindRecord}): ReactElement {
   const {t} = useTranslation();
-  const getSpeciesName = useSpeciesName();
-
-  function describeEntry(entry: HistoryEntry): string {
-    switch (entry.action) {
-      case 'verified':
-        return t('logbook.history.verified');
-      case 'rejected':
-        return t('logbook.history.rejected', {reason: entry.reason});
-      case 'species_changed':
-        return t('logbook.history.speciesChanged', {
-          previous: getSpeciesName(entry.previousSpeciesId),
-          species: getSpeciesName(entry.speciesId),
-        });
-      case 'undone':
-        return t('logbook.history.undone');
-    }
-  }
+  const describeEntry = useHistoryText();
 
   return (
     <Section title={t('logbook.history.title')}>

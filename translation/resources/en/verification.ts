@@ -1,1 +1,126 @@
-export const verification = {};
+export const verification = {
+  title: 'Verification queue',
+  staff: 'Staff',
+  waiting_one: '{{count, number}} record waiting',
+  waiting_other: '{{count, number}} records waiting',
+  failed: 'That didn’t go through. Check your signal and try again.',
+  staffOnly: {
+    title: 'For project staff only',
+    message: 'Your account can no longer verify records.',
+  },
+  queue: {
+    allSpecies: 'All species',
+    upNext: 'Up next',
+    emptyTitle: 'All caught up',
+    emptyMessage: 'New records appear here as they arrive.',
+    emptyFilterMessage: 'Nothing is waiting for this project and species.',
+    showAll: 'Show the whole queue',
+  },
+  record: {
+    byline: '{{recorder}} · {{date}}',
+    deletedAccount: 'Deleted account',
+    unlistedSpecies: 'Name typed by the recorder',
+    contact: 'Contact e-mail',
+    openMap: 'Show the exact position',
+    exactPosition: 'Exact position',
+    missingTitle: 'No longer here',
+  },
+  warnings: {
+    outsideRegions: 'This species isn’t known from this region.',
+    lengthAboveMaximum:
+      'Larger than this species’ known maximum of {{length}}.',
+    poorAccuracy: 'The GPS fix is only good to within {{distance}}.',
+    noPhoto: 'There is no photo.',
+    count_one: '{{count, number}} warning',
+    count_other: '{{count, number}} warnings',
+  },
+  actions: {
+    verify: 'Verify',
+    reject: 'Reject',
+    changeSpecies: 'Change species',
+    skip: 'Skip',
+    dismiss: 'Keep public',
+    remove: 'Remove from public',
+    suspend: 'Suspend',
+  },
+  done: {
+    verify: 'Verified: {{name}}',
+    reject: 'Rejected: {{name}}',
+    changeSpecies: 'Species changed: {{name}}',
+    dismiss: 'Kept public: {{name}}',
+    remove: 'Removed from public view: {{name}}',
+    suspend: 'Recorder suspended',
+  },
+  conflict: {
+    changed:
+      'This record changed while you were looking at it. Check it again before you decide.',
+    verified:
+      'This record has been verified in the meantime. That decision stands.',
+    rejected:
+      'This record has been rejected in the meantime. That decision stands.',
+    deleted: 'The recorder has deleted this record.',
+    showChanges: 'Show the latest version',
+    next: 'Next record',
+  },
+  reject: {
+    title: 'Why reject it?',
+    hint: 'The recorder reads these reasons in their own language.',
+    otherReason: 'Or write your own',
+    confirm: 'Reject with this reason',
+    required: 'Choose a reason or write one.',
+    tooLong: 'Use at most {{limit, number}} characters.',
+  },
+  moderation: {
+    reported: 'Reported',
+    reportedBy_one: 'Reported by {{count, number}} person.',
+    reportedBy_other: 'Reported by {{count, number}} people.',
+    removed: 'Not public',
+    suspended: 'Recorder suspended',
+    remove: {
+      title: 'Remove from public view?',
+      message:
+        'The record and its photos leave the community map and the public data. It stays in the recorder’s logbook. You can reverse this later.',
+      confirm: 'Remove record',
+    },
+    suspend: {
+      title: 'Suspend this recorder?',
+      message:
+        'They can still record finds, but none of their records will be public. You can reverse this later.',
+      confirm: 'Suspend recorder',
+    },
+  },
+  batch: {
+    title: 'Verify several',
+    hint: 'Tick the records you’re sure of.',
+    selectSeen: 'Tick all seen',
+    clear: 'Clear',
+    open: 'Details of {{name}}',
+    verify_one: 'Verify {{count, number}} record',
+    verify_other: 'Verify {{count, number}} records',
+    verified_one: '{{count, number}} record verified',
+    verified_other: '{{count, number}} records verified',
+    skipped_one:
+      '{{count, number}} record was left out because it changed in the meantime.',
+    skipped_other:
+      '{{count, number}} records were left out because they changed in the meantime.',
+  },
+  decisions: {
+    title: 'Recently decided',
+    shortTitle: 'Decided',
+    hint: 'A prompt undo also cancels the e-mail to the recorder.',
+    undo: 'Undo',
+    undone: 'Decision undone',
+    undoRefused: 'The record has changed since, so nothing was undone.',
+    emptyTitle: 'No decisions yet',
+    emptyMessage: 'Your decisions appear here, so that you can undo them.',
+  },
+  restrictions: {
+    title: 'Removed and suspended',
+    shortTitle: 'Removed',
+    hint: 'Records and recorders that staff keep out of public view.',
+    restore: 'Restore',
+    restored: 'Restored',
+    emptyTitle: 'Nothing removed',
+    emptyMessage: 'Removed records and suspended recorders appear here.',
+  },
+};
