@@ -28,9 +28,9 @@ export function createQueryFn<Data, Argument>(
   return async (argument, {extra}) => {
     const services = extra as Services;
     try {
-      return {
-        data: await services.api.request(client => call(client, argument)),
-      };
+      const data = await services.api.request(client => call(client, argument));
+      // RTK Query treats undefined, the body of a 204, as a missing result.
+      return {data: data ?? (null as Data)};
     } catch (error) {
       if (error instanceof RequestError) {
         return {error: {code: error.code, response: error.response}};

@@ -18,8 +18,11 @@ import {buildRecordForm} from '../support/fixtures';
 import {flushPromises, startSignedInApp} from '../support/test-app';
 import type {TestApp} from '../support/test-app';
 
-const {getOwnUser} = api.injectEndpoints({
+const {deleteSession, getOwnUser} = api.injectEndpoints({
   endpoints: build => ({
+    deleteSession: build.mutation<void, void>({
+      queryFn: createQueryFn(client => client.DELETE('/auth/session')),
+    }),
     getOwnUser: build.query<User, void>({
       queryFn: createQueryFn(client => client.GET('/me')),
     }),
@@ -118,6 +121,12 @@ describe('query cache', () => {
     expect((await app.store.dispatch(getOwnUser.initiate())).data?.alias).toBe(
       'anna',
     );
+  });
+
+  test('an endpoint answers null for a response without a body', async () => {
+    expect(await app.store.dispatch(deleteSession.initiate())).toEqual({
+      data: null,
+    });
   });
 
   test('an endpoint reports a serialisable error', async () => {
