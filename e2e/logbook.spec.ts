@@ -1,5 +1,10 @@
 import {expect, generateIsolatedPosition, generatePhoto, test} from './support';
-import {editNotes, getLogbookRow, openLogbookEntry} from './support/logbook';
+import {
+  createSurvey,
+  editNotes,
+  getLogbookRow,
+  openLogbookEntry,
+} from './support/logbook';
 
 test('acceptance check 10: a deleted record disappears from the logbook and the community map', async ({
   createAccount,
@@ -34,9 +39,9 @@ test('a second phone gets the whole logbook, with its photos', async ({
     observedAt: new Date(Date.now() - 86_400_000).toISOString(),
     photos: [await generatePhoto({widthPx: 1200})],
   });
-  // More than one page of the change feed.
+  // More than one page of the change feed. Records would fill the shared verification queue.
   for (let index = 0; index < 210; index += 1) {
-    await account.createRecord({projectId: 'angling', lat: -50, lng: 60});
+    await createSurvey(account);
   }
   const phone = await openPhone({account});
 
@@ -93,6 +98,27 @@ test('"Send mine" merges an offline edit with a change from another phone', asyn
   expect(await account.listRecords()).toMatchObject([
     {count: 7, notes: 'Under the wrack'},
   ]);
+});
+
+test('the viewer opens on the photo that was swiped to', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const photo = await generatePhoto({widthPx: 400});
+  await account.createRecord({
+    speciesId: 'spotted-ray',
+    photos: [photo, photo],
+  });
+  const phone = await openPhone({account});
+  await openLogbookEntry(phone, 'Spotted ray');
+
+  await phone.getButton('Open photo 1 of 2').hover();
+  await phone.page.mouse.wheel(390, 0);
+  await expect(phone.getText('2 of 2')).toBeVisible();
+  await phone.tapButton('Open photo 2 of 2');
+
+  await expect(phone.page.getByRole('dialog')).toContainText('2 of 2');
 });
 
 test('search works after a cold start without a signal', async ({

@@ -1,6 +1,11 @@
 import {captureScreen, expect, POSITIONS, test} from '../support';
 import type {Phone} from '../support';
-import {editNotes, getLogbookRow, openLogbookEntry} from '../support/logbook';
+import {
+  createSurvey,
+  editNotes,
+  getLogbookRow,
+  openLogbookEntry,
+} from '../support/logbook';
 
 const THORNBACK_RAY = {speciesId: 'thornback-ray'};
 
@@ -69,18 +74,9 @@ test('logbook without entries', async ({createAccount, openPhone}) => {
 
 test('logbook with a survey', async ({createAccount, openPhone}) => {
   const account = await createAccount();
-  const surveyId = crypto.randomUUID();
+  const surveyId = await createSurvey(account);
   await account.createRecord({...THORNBACK_RAY, surveyId, count: 3});
   await account.createRecord({speciesId: 'nursehound', surveyId});
-  await account.requestJson('POST', '/surveys', {
-    id: surveyId,
-    observedAt: new Date().toISOString(),
-    ...POSITIONS.cornwall,
-    durationMinutes: 45,
-    searcherCount: 2,
-    foundNothing: false,
-    notes: '',
-  });
   const phone = await openPhone({account});
   await openLogbookEntry(phone, phone.t('logbook.survey.title'));
   await captureScreen(phone, 'logbook-survey');

@@ -1,4 +1,21 @@
+import type {Account} from '../../dev/account';
+import {POSITIONS} from '../../dev/positions';
 import type {Phone} from './phone';
+
+/** Submits a survey through the API, and returns its id. */
+export async function createSurvey(account: Account) {
+  const id = crypto.randomUUID();
+  await account.requestJson('POST', '/surveys', {
+    id,
+    observedAt: new Date().toISOString(),
+    ...POSITIONS.cornwall,
+    durationMinutes: 45,
+    searcherCount: 2,
+    foundNothing: false,
+    notes: '',
+  });
+  return id;
+}
 
 export function getLogbookRow(phone: Phone, title: string) {
   return phone.page.getByRole('button', {name: title});
