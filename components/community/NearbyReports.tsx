@@ -60,7 +60,7 @@ function NearbyRows({
     );
   }
   return (
-    <Column>
+    <Column style={styles.rows}>
       {reports.map((report, index) => (
         <Fragment key={report.id}>
           {index > 0 && <Divider />}
@@ -107,6 +107,7 @@ export function NearbyReports(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  rows: {marginTop: -spacing.sm},
   link: {
     alignItems: 'center',
     flexDirection: 'row',

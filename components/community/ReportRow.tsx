@@ -19,7 +19,7 @@ export function ReportRow(props: ReportProps): ReactElement {
   const distance = useDistanceText(props);
   return (
     <ListRow
-      picture={<ReportThumbnail report={report} size={56} />}
+      picture={<ReportThumbnail report={report} size={52} />}
       title={getSpeciesName(report.speciesId, report.projectId)}
       value={distance}
       caption={formatRelativeDate(report.observedDate)}

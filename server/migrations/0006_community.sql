@@ -31,43 +31,91 @@ JOIN users AS authors ON authors.id = user_blocks.blocked_user_id
 JOIN records ON records.user_id = authors.id
 WHERE authors.show_alias AND NOT records.is_count_only;
 
--- The one filter behind every community response. It reads only records_visible_by_cell, which
--- holds no exact position, time or owner. The planner inlines it into the calling query.
+-- Counting from this index is over twice as fast as from records_visible_by_cell, because its
+-- entries are already in group order and PostgreSQL deduplicates their equal keys.
+CREATE INDEX records_visible_by_map_entry ON records (cell_id, project_id, is_count_only)
+    WHERE is_visible;
+
+-- The one filter behind every community response. It returns no exact position, time or owner.
+-- The planner inlines this function and the following ones into the calling query.
 CREATE FUNCTION find_visible_records(
-    first_cell_ids integer[],
-    last_cell_ids integer[],
-    selected_project_id project_id,
-    selected_species_id text,
-    current_viewer_id uuid
+    first_cell_id integer, last_cell_id integer,
+    selected_project_id project_id, selected_species_id text, current_viewer_id uuid
 )
 RETURNS TABLE (
-    cell_id integer,
-    project_id project_id,
-    is_count_only boolean,
-    observed_date date,
-    sequence_number bigint
+    cell_id integer, project_id project_id, is_count_only boolean,
+    observed_date date, sequence_number bigint
 )
-LANGUAGE sql STABLE PARALLEL SAFE
+LANGUAGE sql STABLE
 BEGIN ATOMIC
-    SELECT matches.*
-    FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_cell_id, last_cell_id)
+    SELECT cell_id, project_id, is_count_only, observed_date, sequence_number
+    FROM records
+    WHERE is_visible
+        AND cell_id BETWEEN first_cell_id AND last_cell_id
+        -- With `parameter IS NULL OR`, a cached plan expects almost no rows and sorts them.
+        AND CASE WHEN selected_project_id IS NULL THEN true
+            ELSE project_id = selected_project_id END
+        -- A count that responded to the species filter would disclose its species.
+        AND CASE WHEN selected_species_id IS NULL THEN true
+            ELSE species_id = selected_species_id AND NOT is_count_only END
+        AND (current_viewer_id IS NULL OR sequence_number NOT IN (
+            SELECT sequence_number FROM excluded_reports WHERE viewer_id = current_viewer_id
+        ));
+END;
+
+-- Only one branch runs. The literal NULLs let the first use records_visible_by_map_entry.
+CREATE FUNCTION count_visible_records(
+    first_cell_ids integer[], last_cell_ids integer[],
+    selected_project_id project_id, selected_species_id text, current_viewer_id uuid
+)
+RETURNS TABLE (cell_id integer, project_id project_id, is_count_only boolean, record_count bigint)
+LANGUAGE sql STABLE
+BEGIN ATOMIC
+    SELECT counts.*
+    FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
     CROSS JOIN LATERAL (
-        SELECT cell_id, project_id, is_count_only, observed_date, sequence_number
-        FROM records
-        WHERE is_visible
-            AND cell_id BETWEEN ranges.first_cell_id AND ranges.last_cell_id
-            -- With `parameter IS NULL OR`, a cached plan expects almost no rows and sorts them.
-            AND CASE WHEN selected_project_id IS NULL THEN true
-                ELSE project_id = selected_project_id END
-            -- A count that responded to the species filter would disclose its species.
-            AND CASE WHEN selected_species_id IS NULL THEN true
-                ELSE species_id = selected_species_id AND NOT is_count_only END
-            -- EXISTS is evaluated once, so a viewer without exclusions pays no lookup per row.
-            AND (NOT EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id)
-                OR sequence_number NOT IN (
-                    SELECT sequence_number FROM excluded_reports WHERE viewer_id = current_viewer_id
-                ))
+        SELECT cell_id, project_id, is_count_only, count(*)
+        FROM find_visible_records(first_id, last_id, selected_project_id, NULL, NULL)
+        GROUP BY cell_id, project_id, is_count_only
+    ) AS counts
+    WHERE selected_species_id IS NULL
+        AND NOT EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id)
+    UNION ALL
+    SELECT counts.*
+    FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
+    CROSS JOIN LATERAL (
+        SELECT cell_id, project_id, is_count_only, count(*)
+        FROM find_visible_records(
+            first_id, last_id, selected_project_id, selected_species_id, current_viewer_id
+        )
+        GROUP BY cell_id, project_id, is_count_only
+    ) AS counts
+    WHERE selected_species_id IS NOT NULL
+        OR EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id);
+END;
+
+-- The newest reports from earliest_date on that precede (before_date, before_sequence_number).
+CREATE FUNCTION find_newest_reports(
+    first_cell_ids integer[], last_cell_ids integer[],
+    selected_project_id project_id, selected_species_id text, current_viewer_id uuid,
+    earliest_date date, before_date date, before_sequence_number bigint, max_report_count bigint
+)
+RETURNS TABLE (cell_id integer, observed_date date, sequence_number bigint)
+LANGUAGE sql STABLE
+BEGIN ATOMIC
+    SELECT reports.*
+    FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
+    CROSS JOIN LATERAL (
+        SELECT cell_id, observed_date, sequence_number
+        FROM find_visible_records(
+            first_id, last_id, selected_project_id, selected_species_id, current_viewer_id
+        )
+        WHERE NOT is_count_only
+            AND observed_date BETWEEN earliest_date AND before_date
+            AND (observed_date < before_date OR sequence_number < before_sequence_number)
         -- Prevents flattening, so that the plan is always one index scan per range.
         OFFSET 0
-    ) AS matches;
+    ) AS reports
+    ORDER BY observed_date DESC, sequence_number DESC
+    LIMIT max_report_count;
 END;

@@ -71,6 +71,7 @@ test('the user’s own report leads to their logbook instead of moderation', asy
   const {app, community} = await startCommunityApp();
   await app.signIn();
   const {id} = await app.submitRecord({notes: 'By the slipway'});
+  await app.services.cards.markRevealed('card-01');
   community.reports = [buildReport({id})];
   await renderApp(app);
 

@@ -2,6 +2,5 @@ SELECT
     cell_id AS "cell_id!",
     project_id AS "project_id!: ProjectId",
     is_count_only AS "is_count_only!",
-    count(*) AS "report_count!"
-FROM find_visible_records($1, $2, $3, $4, $5)
-GROUP BY cell_id, project_id, is_count_only
+    record_count AS "report_count!"
+FROM count_visible_records($1, $2, $3, $4, $5)

@@ -1,3 +1,3 @@
-SELECT count(*) AS "report_count!"
-FROM find_visible_records($1, $2, $3, $4, $5)
+SELECT coalesce(sum(record_count), 0)::bigint AS "report_count!"
+FROM count_visible_records($1, $2, $3, $4, $5)
 WHERE NOT is_count_only

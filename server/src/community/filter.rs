@@ -1,7 +1,6 @@
 use std::ops::RangeInclusive;
 
-use serde::de::IntoDeserializer;
-use serde::{Deserialize, Deserializer};
+use serde::Deserialize;
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -9,7 +8,8 @@ use super::grid::{CellId, Position, compute_cell_ranges};
 use crate::auth::OptionalUser;
 use crate::catalog::{self, LIMITS, ProjectId};
 use crate::error::ApiResult;
-use crate::validation::{FieldErrorCode, Validator, trim_optional_text};
+use crate::query_parameters::deserialize_unless_blank;
+use crate::validation::{FieldErrorCode, Validator};
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -32,17 +32,7 @@ pub struct AreaQuery {
     species: Option<String>,
 }
 
-fn deserialize_unless_blank<'de, D, T>(deserializer: D) -> Result<Option<T>, D::Error>
-where
-    D: Deserializer<'de>,
-    T: Deserialize<'de>,
-{
-    trim_optional_text(Option::deserialize(deserializer)?)
-        .map(|text| T::deserialize(text.into_deserializer()))
-        .transpose()
-}
-
-/// The arguments of the SQL function `find_visible_records`.
+/// The first five parameters of every community query.
 pub struct RecordFilter {
     cell_ranges: Vec<RangeInclusive<CellId>>,
     pub project_id: Option<ProjectId>,

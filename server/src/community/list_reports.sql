@@ -1,14 +1,27 @@
-WITH page AS (
-    SELECT cell_id, observed_date, sequence_number
-    FROM find_visible_records($1, $2, $3, $4, $5)
-    WHERE NOT is_count_only
+WITH bounds AS MATERIALIZED (
+    SELECT
+        coalesce($6::date, 'infinity') AS before_date,
         -- If the cursor's report is no longer listed, its date is repeated and nothing is skipped.
-        AND ($6::date IS NULL OR (observed_date, sequence_number) < ($6, coalesce(
+        coalesce(
             (SELECT sequence_number FROM records WHERE id = $7 AND is_publicly_listed),
             9223372036854775807
-        )))
-    ORDER BY observed_date DESC, sequence_number DESC
-    LIMIT $8
+        ) AS before_sequence_number
+),
+-- A busy area fills its page from 90 days, and the index discards older entries cheaply.
+recent_reports AS (
+    SELECT reports.*
+    FROM bounds, find_newest_reports(
+        $1, $2, $3, $4, $5, coalesce($6, current_date) - 90, before_date, before_sequence_number, $8
+    ) AS reports
+),
+page AS (
+    SELECT * FROM recent_reports
+    UNION
+    SELECT reports.*
+    FROM bounds, find_newest_reports(
+        $1, $2, $3, $4, $5, '-infinity', before_date, before_sequence_number, $8
+    ) AS reports
+    WHERE (SELECT count(*) FROM recent_reports) < $8
 )
 SELECT
     records.id,

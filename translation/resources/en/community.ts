@@ -46,7 +46,7 @@ export const community = {
     cellTitle: 'In this square',
     areaTitle: 'Counted in this area',
     explanation:
-      'To protect the animals, angling, entanglements and sensitive species appear only as a count for a square about {{distance}} across.',
+      'Angling, entanglements and sensitive species appear only as a count for a square about {{distance}} across, to protect the animals.',
   },
   empty: {
     title: 'No reports within {{distance}}',

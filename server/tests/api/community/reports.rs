@@ -42,6 +42,19 @@ async fn pages_by_descending_date_and_order_of_arrival() {
 }
 
 #[tokio::test]
+async fn a_page_continues_from_recent_reports_into_old_ones() {
+    let app = TestApp::start().await;
+    let records = create_dated_records(&app.sign_in().await, &[2, 200, 900]).await;
+    let expected_ids: Vec<Uuid> = records.iter().map(get_id).collect();
+
+    let first_page = fetch_page(&app.anonymous, "&limit=2").await;
+    let last_page = fetch_next_page(&app, &first_page).await;
+
+    assert_eq!(get_report_ids(&first_page), expected_ids[..2]);
+    assert_eq!(get_report_ids(&last_page), expected_ids[2..]);
+}
+
+#[tokio::test]
 async fn a_full_last_page_has_no_cursor() {
     let app = TestApp::start().await;
     create_dated_records(&app.sign_in().await, &[2, 3]).await;
