@@ -1,5 +1,5 @@
 export const logbook = {
-  search: 'Funde durchsuchen',
+  search: 'Funde suchen',
   retryNow: 'Jetzt senden',
   reason: 'Grund: {{reason}}',
   notEntered: 'Keine Angabe',

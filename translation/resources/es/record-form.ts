@@ -7,7 +7,7 @@ export const recordForm = {
     entanglement: 'Registrar animal enredado',
     edit: 'Editar registro',
   },
-  saveDraft: 'Borrador',
+  saveDraft: 'Guardar borrador',
   submit: 'Enviar',
   draftSaved: 'Borrador guardado en tu cuaderno.',
   saved: 'Guardado en tu cuaderno.',

@@ -1,5 +1,5 @@
 export const logbook = {
-  search: 'Chercher dans le carnet',
+  search: 'Rechercher',
   retryNow: 'Réessayer',
   reason: 'Motif : {{reason}}',
   notEntered: 'Non renseigné',

@@ -7,7 +7,7 @@ export const recordForm = {
     entanglement: 'Noter un animal empêtré',
     edit: 'Modifier l’observation',
   },
-  saveDraft: 'Brouillon',
+  saveDraft: 'Garder en brouillon',
   submit: 'Envoyer',
   draftSaved: 'Brouillon enregistré dans votre carnet.',
   saved: 'Enregistré dans votre carnet.',

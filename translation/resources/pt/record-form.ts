@@ -7,7 +7,7 @@ export const recordForm = {
     entanglement: 'Registar animal enredado',
     edit: 'Editar registo',
   },
-  saveDraft: 'Rascunho',
+  saveDraft: 'Guardar rascunho',
   submit: 'Enviar',
   draftSaved: 'Rascunho guardado no teu diário.',
   saved: 'Guardado no teu diário.',

@@ -33,7 +33,7 @@ export const speciesGuide = {
   },
   adult: 'Adulto, sem escala',
   eggCase: {
-    title: 'Cápsula do ovo',
+    title: 'Cápsula de ovo',
     capsule: 'Cápsula',
     keels: 'Quilhas',
     tendrils: 'Gavinhas',
