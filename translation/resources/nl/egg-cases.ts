@@ -17,21 +17,21 @@ export const eggCases = {
   'thornback-ray': {
     description:
       'Een stevig, bijna vierkant kapsel met vier ongeveer even lange hoorns.',
-    distinction: 'Bijna vierkant, met brede kielen en gelijke hoorns',
+    distinction: 'Bijna vierkant, met brede zijzomen en gelijke hoorns',
   },
   'spotted-ray': {
     description:
       'Een kleine, nette rechthoek met vier gelijke hoorns, zo dun dat er licht doorheen schijnt.',
-    distinction: 'Klein en teer, zonder kielen',
+    distinction: 'Klein en teer, zonder zijzomen',
   },
   'undulate-ray': {
     description:
-      'Een taaie rechthoek zonder kielen. Aan de randen hangen vaak vezels en de bovenste hoorns wijken uiteen.',
+      'Een taaie rechthoek zonder zijzomen. Aan de randen hangen vaak vezels en de bovenste hoorns wijken uiteen.',
     distinction: 'Groter dan bij de gevlekte rog, met rafelige randen',
   },
   'blonde-ray': {
     description:
-      'Een handpalmgroot kapsel met duidelijke kielen en een brede zoom aan beide uiteinden. De lange bovenste hoorns breken vaak af.',
+      'Een handpalmgroot kapsel met duidelijke zijzomen en een breed vlies aan beide uiteinden. De lange bovenste hoorns breken vaak af.',
     distinction: 'Handpalmgroot en glad, met twee langere hoorns',
   },
   'small-eyed-ray': {
@@ -41,7 +41,7 @@ export const eggCases = {
   },
   'cuckoo-ray': {
     description:
-      'Een klein, bol kapsel zonder kielen. Gave bovenste hoorns zijn langer dan het kapsel en kruisen elkaar vaak.',
+      'Een klein, bol kapsel zonder zijzomen. Gave bovenste hoorns zijn langer dan het kapsel en kruisen elkaar vaak.',
     distinction: 'Rond, met twee heel lange, gebogen hoorns',
   },
   'starry-skate': {
@@ -56,7 +56,7 @@ export const eggCases = {
   },
   'flapper-skate': {
     description:
-      'Een enorm kapsel met een afbladderende, schorsachtige laag en brede kielen. Vooral in Schotland en Ierland.',
+      'Een enorm kapsel met een afbladderende, schorsachtige laag en brede zijzomen. Vooral in Schotland en Ierland.',
     distinction: 'Schorsachtig en minstens 10 cm breed',
   },
   'white-skate': {
@@ -72,17 +72,17 @@ export const eggCases = {
   'mediterranean-starry-ray': {
     description:
       'Een klein, dunwandig kapsel uit de Middellandse Zee. Lastig te onderscheiden van dat van de gespikkelde rog, dus voeg een foto toe.',
-    distinction: 'Klein en dunwandig, met smalle kielen',
+    distinction: 'Klein en dunwandig, met smalle zijzomen',
   },
   'brown-ray': {
     description:
       'Een klein, glad kapsel uit de Middellandse Zee met vier gelijke hoorns.',
-    distinction: 'Geen kielen, en kleiner dan bij de gevlekte rog',
+    distinction: 'Geen zijzomen, en kleiner dan bij de gevlekte rog',
   },
   'speckled-ray': {
     description:
       'Een kleine rechthoek uit de westelijke Middellandse Zee. Lastig te onderscheiden van het kapsel van de mediterrane sterrog, dus voeg een foto toe.',
-    distinction: 'Een kleine rechthoek met smalle kielen',
+    distinction: 'Een kleine rechthoek met smalle zijzomen',
   },
   'rough-ray': {
     description:
@@ -91,7 +91,7 @@ export const eggCases = {
   },
   'longnosed-skate': {
     description:
-      'Een groot, stijf kapsel met brede kielen, vers bedekt met een vilt van gelige vezels.',
+      'Een groot, stijf kapsel met brede zijzomen, vers bedekt met een vilt van gelige vezels.',
     distinction: 'Groot en vezelig, met heel korte hoorns',
   },
   'port-jackson-shark': {
@@ -163,25 +163,25 @@ export const eggCases = {
   'melbourne-skate': {
     description:
       'Een groot kapsel met vezels aan beide kanten en franje aan de uiteinden, te vinden aan de zuidkust.',
-    distinction: 'Groot en vezelig, met brede kielen',
+    distinction: 'Groot en vezelig, met brede zijzomen',
   },
   'australian-thornback-skate': {
     description:
-      'Een klein kapsel zonder kielen. De zoom is aan het ene uiteinde zo’n drie keer zo breed als aan het andere.',
+      'Een klein kapsel zonder zijzomen. Het vlies is aan het ene uiteinde zo’n drie keer zo breed als aan het andere.',
     distinction: 'Dichte vezels aan maar één kant',
   },
   'whitespotted-skate': {
     description:
-      'Een klein kapsel zonder kielen dat naar één uiteinde versmalt.',
+      'Een klein kapsel zonder zijzomen dat naar één uiteinde versmalt.',
     distinction: 'Dichte vezels aan beide kanten',
   },
   'australian-longnose-skate': {
     description: 'Een klein, kaal roggenkapsel uit het zuidoosten.',
-    distinction: 'Wel kielen, geen dikke vezellaag',
+    distinction: 'Wel zijzomen, geen dikke vezellaag',
   },
   'peacock-skate': {
     description:
-      'Een piepklein, vezelig kapsel zonder kielen, uit het zuidoosten.',
+      'Een piepklein, vezelig kapsel zonder zijzomen, uit het zuidoosten.',
     distinction: 'Piepklein, met één paar heel lange hoorns',
   },
 };

@@ -41,8 +41,8 @@ export const identify = {
       hint: 'Hoorns zijn de stijve punten op de hoeken. Lijken ze afgebroken, kies dan ‘Weet ik niet’.',
     },
     keels: {
-      title: 'Heeft het kielen?',
-      hint: 'Kielen zijn dunne, platte randen langs beide lange zijden van het kapsel.',
+      title: 'Heeft het zijzomen?',
+      hint: 'Zijzomen zijn dunne, platte randen langs beide lange zijden van het kapsel.',
     },
     surface: {
       title: 'Hoe is het oppervlak?',
@@ -50,7 +50,7 @@ export const identify = {
     },
     length: {
       title: 'Hoe lang is het kapsel?',
-      hint: 'Meet over het midden, met de zomen aan beide uiteinden, maar zonder hoorns of hechtdraden.',
+      hint: 'Meet over het midden, met de vliezen aan beide uiteinden, maar zonder hoorns of hechtdraden.',
     },
   },
   options: {
@@ -114,11 +114,11 @@ export const identify = {
     },
     keels: {
       present: {
-        label: 'Kielen',
+        label: 'Zijzomen',
         description: 'Platte zijranden',
       },
       absent: {
-        label: 'Geen kielen',
+        label: 'Geen zijzomen',
         description: 'Ronde zijkanten',
       },
       spiral_flanges: {

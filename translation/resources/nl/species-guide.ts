@@ -35,7 +35,7 @@ export const speciesGuide = {
   eggCase: {
     title: 'Eikapsel',
     capsule: 'Kapsel',
-    keels: 'Kielen',
+    keels: 'Zijzomen',
     tendrils: 'Hechtdraden',
     similar: 'Vaak verward met',
     keelValues: {
