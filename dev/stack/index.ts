@@ -84,6 +84,8 @@ async function startDependencies(
     issuerUrl,
     environment: {
       DATABASE_URL: databaseUrl,
+      // Several stacks share PostgreSQL's default of 100 connections.
+      DATABASE_POOL_SIZE: '8',
       JWT_SECRET: randomBytes(32).toString('hex'),
       OIDC_ISSUER: issuerUrl,
       OIDC_CLIENT_ID: CLIENT_ID,
