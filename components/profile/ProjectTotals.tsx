@@ -77,7 +77,7 @@ export function ProjectTotals(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  name: {width: '42%'},
+  name: {minWidth: 144, width: '42%'},
   fullWidthName: {width: '100%'},
   bar: {flex: 1},
   count: {
