@@ -1,4 +1,6 @@
+import {createI18n} from '../translation';
 import {expect, generateIsolatedPosition, test} from './support';
+import {getLogbookRow} from './support/logbook';
 
 test('a changed alias appears on public reports once the user shows it', async ({
   anonymousApi,
@@ -24,4 +26,24 @@ test('a changed alias appears on public reports once the user shows it', async (
       `/community/reports?lat=${lat}&lng=${lng}&radiusKm=10`,
     ),
   ).toMatchObject({reports: [{alias: 'tidewatcher'}]});
+});
+
+test('a chosen language applies at once, also to the open logbook', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const {t} = createI18n('de', 'de');
+  const account = await createAccount();
+  await account.createRecord({speciesId: 'thornback-ray'});
+  const phone = await openPhone({account});
+  await phone.openTab('logbook');
+  await phone.page.getByRole('searchbox').fill('Nagelrochen');
+  await expect(phone.getText('No finds match')).toBeVisible();
+
+  await phone.tapButton('Profile');
+  await phone.tapButton(/^Language/);
+  await phone.page.getByRole('radio', {name: 'Deutsch'}).click();
+  await phone.tapButton(t('common.back'));
+
+  await expect(getLogbookRow(phone, 'Nagelrochen')).toBeVisible();
 });
