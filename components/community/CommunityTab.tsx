@@ -6,12 +6,27 @@ import {useTranslation} from 'react-i18next';
 
 import {sumRecordCounts} from '../../models/clustering';
 import {Chip} from '../generic/Chip';
+import type {IconSource} from '../generic/Icon';
+import {IconButton} from '../generic/IconButton';
 import {Screen} from '../generic/Screen';
+import {useIsCompact} from '../generic/use-is-compact';
 import {usePlatformComponents} from '../platform-components';
 import {CommunityHeader} from './CommunityHeader';
 import {CommunityMap} from './CommunityMap';
 import {ReportList} from './ReportList';
 import {useCommunitySearch} from './use-community-search';
+
+function ViewButton(props: {
+  icon: IconSource;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return useIsCompact() ? (
+    <IconButton {...props} />
+  ) : (
+    <Chip {...props} labelColor="primary" />
+  );
+}
 
 export function CommunityTab(): ReactElement {
   const {t} = useTranslation();
@@ -27,10 +42,9 @@ export function CommunityTab(): ReactElement {
         onChange={search.setFilters}
         reportCount={hasData ? sumRecordCounts(points) : null}>
         {hasMap && (
-          <Chip
+          <ViewButton
             icon={isMapShown ? List : MapIcon}
             label={t(isMapShown ? 'community.list' : 'map.label')}
-            labelColor="primary"
             onPress={() => setIsMapShown(!isMapShown)}
           />
         )}

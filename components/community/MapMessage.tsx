@@ -10,6 +10,7 @@ import {AppText} from '../generic/AppText';
 import type {ButtonProps} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import {Column} from '../generic/Column';
+import {useIsCompact} from '../generic/use-is-compact';
 
 export interface MapMessageProps {
   title: string;
@@ -24,15 +25,18 @@ export function MapMessage({
   message,
   ...actions
 }: MapMessageProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Column gap="md" role="status" style={styles.message}>
       <Column gap="xs">
-        <AppText role="heading" variant="section">
+        <AppText role="heading" variant={isCompact ? 'label' : 'section'}>
           {title}
         </AppText>
-        <AppText variant="small" color="muted">
-          {message}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="small" color="muted">
+            {message}
+          </AppText>
+        )}
       </Column>
       <ButtonRow {...actions} />
     </Column>

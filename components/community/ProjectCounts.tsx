@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {ProjectCount} from '../../models/clustering';
+import {spacing} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Column} from '../generic/Column';
 import {Icon} from '../generic/Icon';
@@ -22,7 +24,7 @@ export function ProjectCounts({
   const {t} = useTranslation();
   return (
     <Column gap="md">
-      <AppText role="heading" variant="section">
+      <AppText role="heading" variant="section" style={styles.title}>
         {title}
       </AppText>
       {counts.map(({projectId, recordCount}) => (
@@ -40,3 +42,8 @@ export function ProjectCounts({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for a card's close button.
+  title: {paddingRight: spacing.xxl},
+});

@@ -1,9 +1,14 @@
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {LIMITS} from '../../models/catalog';
+import {Chip} from '../generic/Chip';
+import {OptionSheet} from '../generic/OptionSheet';
 import {SegmentedControl} from '../generic/SegmentedControl';
+import {useIsCompact} from '../generic/use-is-compact';
 import {useDistanceFormatter} from './use-distance-text';
 import type {SearchArea} from './use-search-area';
 
@@ -12,19 +17,36 @@ interface RadiusControlProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Segments, or a menu where large text would wrap them over the map. */
 export function RadiusControl({area, style}: RadiusControlProps): ReactElement {
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
+  const isCompact = useIsCompact();
+  const [isOpen, setIsOpen] = useState(false);
+  const choiceProps = {
+    label: t('community.radius'),
+    options: LIMITS.radiusChoicesKm.map(value => ({
+      value,
+      label: formatDistance(value),
+    })),
+    value: area.radiusKm,
+    onChange: area.setRadiusKm,
+  };
+  if (!isCompact) {
+    return <SegmentedControl {...choiceProps} style={style} />;
+  }
   return (
-    <SegmentedControl
-      label={t('community.radius')}
-      options={LIMITS.radiusChoicesKm.map(radiusKm => ({
-        value: radiusKm,
-        label: formatDistance(radiusKm),
-      }))}
-      value={area.radiusKm}
-      onChange={area.setRadiusKm}
-      style={style}
-    />
+    <View>
+      <Chip
+        hasMenu
+        label={formatDistance(area.radiusKm)}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        {...choiceProps}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </View>
   );
 }

@@ -1,11 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 
+import {computeDistanceKm} from '../../models/distance';
 import type {Position} from '../../models/geometry';
 import {useAppSelector, useServices} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 
 const FIRST_FIX_TIMEOUT_MS = 3000;
+/** GPS jitter at the edge of a cell would otherwise change the search and move the map. */
+const MIN_MOVEMENT_KM = 0.1;
 
 interface UserPosition {
   position: Position | null;
@@ -42,7 +45,11 @@ export function useUserPosition(): UserPosition {
     const reportFailure = (): void => setHasFailed(true);
     const timer = setTimeout(reportFailure, FIRST_FIX_TIMEOUT_MS);
     const stopWatching = location.watchPosition(({lat, lng}) => {
-      setPosition({lat, lng});
+      setPosition(previous =>
+        previous && computeDistanceKm(previous, {lat, lng}) < MIN_MOVEMENT_KM
+          ? previous
+          : {lat, lng},
+      );
       setNeedsFix(false);
     }, reportFailure);
     return () => {

@@ -10,8 +10,14 @@ import type {Phone} from '../support';
 /** Far from the sample data, which other screenshots share. */
 const PEMBROKESHIRE = {lat: 51.78, lng: -5.1};
 
-function selectRadius(phone: Phone, radiusKm: number) {
-  return phone.page.getByRole('radio', {name: `${radiusKm} km`}).click();
+async function selectRadius(phone: Phone, radiusKm: number) {
+  // At large text sizes, the choices are in a menu.
+  const menuButton = phone.getButton(/^\d+\skm$/);
+  await menuButton.or(phone.page.getByRole('radio')).first().waitFor();
+  if (await menuButton.isVisible()) {
+    await menuButton.click();
+  }
+  await phone.page.getByRole('radio', {name: `${radiusKm} km`}).click();
 }
 
 function tapMarker(
