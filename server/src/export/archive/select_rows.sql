@@ -1,25 +1,18 @@
 -- One row for each published record, and one for each survey that found nothing. No exact
 -- position, time of day or free text other than a public alias leaves the database.
-WITH survey_summaries AS MATERIALIZED (
-    SELECT
-        surveys.id,
-        surveys.user_id,
-        surveys.duration_minutes,
-        surveys.searcher_count,
-        bool_and(records.state = 'verified' AND records.is_publicly_listed) AS is_complete
-    FROM surveys
-    JOIN records
-        ON records.survey_id = surveys.id AND records.user_id IS NOT DISTINCT FROM surveys.user_id
-    GROUP BY surveys.id
-)
 SELECT
-    coalesce(summaries.id, records.id) AS "source_id!",
+    coalesce(surveys.id, records.id) AS "source_id!",
     records.observed_date AS "observed_date!",
     records.cell_id AS "cell_id!",
     records.accuracy_m AS "accuracy_m?",
-    summaries.duration_minutes AS "duration_minutes?",
-    summaries.searcher_count AS "searcher_count?",
-    summaries.is_complete IS NOT FALSE AS "is_complete!",
+    surveys.duration_minutes AS "duration_minutes?",
+    surveys.searcher_count AS "searcher_count?",
+    surveys.id IS NULL OR NOT EXISTS (
+        SELECT FROM records AS members
+        WHERE members.survey_id = surveys.id
+            AND members.user_id IS NOT DISTINCT FROM surveys.user_id
+            AND NOT (members.state = 'verified' AND members.is_publicly_listed)
+    ) AS "is_complete!",
     records.id AS "record_id?",
     records.project_id AS "project_id!: ProjectId",
     records.species_id AS "species_id?",
@@ -29,8 +22,8 @@ SELECT
     records.details AS "details!: Json<Details>",
     users.alias AS "alias?"
 FROM records
-LEFT JOIN survey_summaries AS summaries
-    ON summaries.id = records.survey_id AND summaries.user_id IS NOT DISTINCT FROM records.user_id
+LEFT JOIN surveys
+    ON surveys.id = records.survey_id AND surveys.user_id IS NOT DISTINCT FROM records.user_id
         AND records.project_id = 'eggcase'
 LEFT JOIN users ON users.id = records.user_id AND users.show_alias
 WHERE records.state = 'verified' AND records.is_publicly_listed
