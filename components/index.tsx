@@ -44,7 +44,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 function Tabs(): ReactElement {
   return (
-    <>
+    <PendingCardReveals>
       <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
         <Tab.Screen name="Home" component={HomeTab} />
         <Tab.Screen name="Identify" getComponent={() => IdentifyTab} />
@@ -52,8 +52,7 @@ function Tabs(): ReactElement {
         <Tab.Screen name="Logbook" getComponent={() => LogbookTab} />
         <Tab.Screen name="Cards" getComponent={() => CardsTab} />
       </Tab.Navigator>
-      <PendingCardReveals />
-    </>
+    </PendingCardReveals>
   );
 }
 

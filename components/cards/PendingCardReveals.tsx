@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
@@ -9,18 +9,14 @@ import {Button} from '../generic/Button';
 import {usePlatformComponents} from '../platform-components';
 import {CardReveal} from './CardReveal';
 import {useCardReveal} from './use-card-reveal';
+import type {CardRevealState} from './use-card-reveal';
 
-/** Reveals, over the tabs, the cards that queued records have earned. */
-export function PendingCardReveals(): ReactElement | null {
+function RevealOverlay({reveal}: {reveal: CardRevealState}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {Gradient} = usePlatformComponents();
-  const reveal = useCardReveal();
-  if (reveal === null) {
-    return null;
-  }
   return (
-    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+    <View role="dialog" style={StyleSheet.absoluteFill}>
       <Modal
         isVisible
         // A card can arrive while a sheet is open, and iOS cannot present a second native modal.
@@ -49,6 +45,27 @@ export function PendingCardReveals(): ReactElement | null {
         </Gradient>
       </Modal>
     </View>
+  );
+}
+
+/** Reveals, over `children`, the cards that queued records have earned. */
+export function PendingCardReveals({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const reveal = useCardReveal();
+  return (
+    <>
+      {/* If it were collapsable, each change of aria-hidden would reparent the native views. */}
+      <View
+        aria-hidden={reveal !== null}
+        collapsable={false}
+        style={styles.fill}>
+        {children}
+      </View>
+      {reveal && <RevealOverlay reveal={reveal} />}
+    </>
   );
 }
 

@@ -6,7 +6,8 @@ import PlayingCardsFan from 'lucide-react-native/icons/playing-cards-fan';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
+import type {ViewProps} from 'react-native';
 
 import {createThemedStyles, radii, spacing} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
@@ -22,6 +23,10 @@ const TABS = {
   Cards: {icon: PlayingCardsFan, labelKey: 'common.tabs.cards'},
 } as const;
 
+// iOS has no trait for the roles `tablist` and `tab`; VoiceOver derives both from `tabbar`.
+const ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
+
 export function TabBar({
   state,
   navigation,
@@ -30,7 +35,10 @@ export function TabBar({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      {...ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const {icon, labelKey} = TABS[route.name as keyof TabParamList];
         const isSelected = index === state.index;

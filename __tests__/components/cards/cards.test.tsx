@@ -30,6 +30,16 @@ beforeEach(async () => {
 });
 
 describe('the card reveal', () => {
+  it('hides the tabs from screen readers until it is dismissed', async () => {
+    await app.submitRecord();
+    await renderApp(app);
+    expect(screen.queryByRole('tab', {name: 'Home'})).toBeNull();
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('tab', {name: 'Home'})).toBeOnTheScreen();
+  });
+
   it('counts several cards one at a time', async () => {
     app.serverLogbook.nextCardIds = ['card-03', 'card-04'];
     await app.submitRecord();
