@@ -30,6 +30,18 @@ export function confirmLocation(location: FormLocation): FormLocation {
   return createUserLocation(location, location.accuracyM);
 }
 
+/** Whether a later fix can still replace `location`. */
+export function isRefinable(
+  location: FormLocation | null,
+  nowMs: number,
+): boolean {
+  return (
+    location === null ||
+    (location.source === 'gps' &&
+      nowMs - location.firstFixAtMs < REFINEMENT_PERIOD_MS)
+  );
+}
+
 /** Returns `location` itself unless `fix` should replace it. */
 export function applyFix(
   location: FormLocation | null,
@@ -41,7 +53,7 @@ export function applyFix(
   }
   const isImprovement =
     location === null ||
-    (nowMs - location.firstFixAtMs < REFINEMENT_PERIOD_MS &&
+    (isRefinable(location, nowMs) &&
       fix.accuracyM <= Math.max(location.accuracyM, GOOD_ACCURACY_M));
   if (!isImprovement) {
     return location;

@@ -56,6 +56,7 @@ class FakeLocation implements LocationAdapter {
     lng: -5.15,
     accuracyM: 8,
   };
+  watcherCount = 0;
   private readonly fixes = createEmitter<LocationFix>();
 
   emitFix(fix: LocationFix) {
@@ -75,7 +76,12 @@ class FakeLocation implements LocationAdapter {
     } else if (this.position) {
       onFix({...this.position, timestampMs: Date.now()});
     }
-    return this.fixes.subscribe(onFix);
+    const unsubscribe = this.fixes.subscribe(onFix);
+    this.watcherCount += 1;
+    return () => {
+      this.watcherCount -= 1;
+      unsubscribe();
+    };
   }
 }
 

@@ -120,3 +120,14 @@ test.each([
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   },
 );
+
+test('the GPS watch ends once no fix can refine the location', async () => {
+  const adapters = createFakeAdapters();
+  const app = await openRecordForm('eggcase', adapters);
+  expect(adapters.location.watcherCount).toBe(1);
+
+  jest.setSystemTime(Date.now() + 3 * 60_000);
+  await emitFix(app, LONDON);
+
+  expect(adapters.location.watcherCount).toBe(0);
+});

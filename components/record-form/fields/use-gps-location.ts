@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import type {LocationFix} from '../../../models/geometry';
-import {applyFix} from '../../../models/location';
+import {applyFix, isRefinable} from '../../../models/location';
 import type {FormLocation} from '../../../models/location';
 import type {LocationErrorCode, Unsubscribe} from '../../../services/adapters';
 import {useServices} from '../../../store/hooks';
@@ -42,6 +42,9 @@ export function useGpsLocation(
       if (newLocation !== location) {
         const setLocation = shouldReplace ? field.changeValue : field.fillValue;
         setLocation(newLocation);
+      }
+      if (!isRefinable(newLocation, Date.now())) {
+        setRequest(null);
       }
       setStatus('idle');
     },
