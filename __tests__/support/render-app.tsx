@@ -6,6 +6,7 @@ import type {PlatformComponents} from '../../components/platform-components';
 import {AppProcess} from './app-process';
 import {FAKE_CONFIG} from './fake-adapters';
 import {FAKE_PLATFORM_COMPONENTS} from './fake-platform-components';
+import './modal-dismissal';
 import {flushPromises} from './test-app';
 import type {TestApp} from './test-app';
 

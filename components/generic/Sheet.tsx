@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
@@ -20,7 +20,9 @@ export interface SheetProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present another modal before then. */
+  /** Android's back button. Defaults to `onClose`. */
+  onBack?: () => void;
+  /** Called once the sheet has been dismissed. iOS cannot present another modal before then. */
   onHidden?: () => void;
   /** Fills the screen and leaves scrolling to `children`, for a virtualised list. */
   isFullHeight?: boolean;
@@ -32,6 +34,7 @@ export function Sheet({
   title,
   isVisible,
   onClose,
+  onBack = onClose,
   onHidden = () => {},
   isFullHeight = false,
   footer,
@@ -42,8 +45,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
+  // onModalHide fires before iOS has dismissed the native modal. Android has no onDismiss.
+  const dismissalProps =
+    Platform.OS === 'ios' ? {onDismiss: onHidden} : {onModalHide: onHidden};
   return (
     <Modal
+      {...dismissalProps}
       isVisible={isVisible}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -53,15 +60,16 @@ export function Sheet({
       deviceHeight={frame.height}
       statusBarTranslucent
       useNativeDriver
-      onBackButtonPress={onClose}
+      onBackButtonPress={onBack}
       onBackdropPress={onClose}
-      onModalHide={onHidden}
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
         <View
           aria-modal
+          // View does not translate aria-modal for iOS.
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,

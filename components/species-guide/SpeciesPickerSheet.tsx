@@ -32,16 +32,22 @@ export interface SpeciesPickerProps {
   nullLabel?: string;
 }
 
+interface DetailProps {
+  detailSpeciesId: string | null;
+  onDetailChange: (speciesId: string | null) => void;
+}
+
 function SpeciesPicker({
   value,
   onChange,
   projectId,
   position,
   nullLabel,
-}: SpeciesPickerProps): ReactElement {
+  detailSpeciesId,
+  onDetailChange,
+}: SpeciesPickerProps & DetailProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [detailSpeciesId, setDetailSpeciesId] = useState<string | null>(null);
   const getSpeciesName = useSpeciesName();
   const nullOption = {
     value: null,
@@ -64,7 +70,7 @@ function SpeciesPicker({
           label={t('speciesGuide.about', {name: getSpeciesName(speciesId)})}
           onPress={() => {
             Keyboard.dismiss();
-            setDetailSpeciesId(speciesId);
+            onDetailChange(speciesId);
           }}
         />
       </Row>
@@ -98,14 +104,14 @@ function SpeciesPicker({
             contentContainerStyle={styles.padded}>
             <SpeciesDetails
               speciesId={detailSpeciesId}
-              onOpenSpecies={setDetailSpeciesId}
+              onOpenSpecies={onDetailChange}
             />
           </ScrollView>
           <View style={styles.padded}>
             <ButtonRow
               secondary={{
                 label: t('common.back'),
-                onPress: () => setDetailSpeciesId(null),
+                onPress: () => onDetailChange(null),
               }}
               primary={{
                 label: t('speciesGuide.choose'),
@@ -131,15 +137,23 @@ export function SpeciesPickerSheet({
   ...pickerProps
 }: SpeciesPickerSheetProps): ReactElement {
   const {t} = useTranslation();
+  const [detailSpeciesId, setDetailSpeciesId] = useState<string | null>(null);
+  const closeDetails = (): void => setDetailSpeciesId(null);
   return (
     <Sheet
       title={t('records.fields.species')}
       isVisible={isVisible}
       onClose={onClose}
-      onHidden={onHidden}
+      onBack={detailSpeciesId === null ? onClose : closeDetails}
+      onHidden={() => {
+        closeDetails();
+        onHidden?.();
+      }}
       isFullHeight>
       <SpeciesPicker
         {...pickerProps}
+        detailSpeciesId={detailSpeciesId}
+        onDetailChange={setDetailSpeciesId}
         onChange={speciesId => {
           onChange(speciesId);
           onClose();

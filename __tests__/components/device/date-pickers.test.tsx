@@ -1,5 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import {AndroidDatePicker} from '../../../components/device/AndroidDatePicker';
 import {IosDatePicker} from '../../../components/device/IosDatePicker';
@@ -106,6 +107,8 @@ describe('Android', () => {
 
 describe('iOS', () => {
   const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(1000));
+  const emitDismissal = () =>
+    act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
 
   beforeEach(async () => {
     render(<IosDatePicker {...props} />);
@@ -120,12 +123,20 @@ describe('iOS', () => {
   test('confirms the selection', async () => {
     fireEvent.press(screen.getByLabelText('Done'));
     await finishAnimations();
+    emitDismissal();
     expect(props.onConfirm.mock.calls).toEqual([[SELECTED_DATE]]);
+  });
+
+  test('reports nothing until the native modal has been dismissed', async () => {
+    fireEvent.press(screen.getByLabelText('Done'));
+    await finishAnimations();
+    expect(props.onConfirm).not.toHaveBeenCalled();
   });
 
   test('discards the selection on Cancel', async () => {
     fireEvent.press(screen.getByLabelText('Cancel'));
     await finishAnimations();
+    emitDismissal();
     expect(props.onCancel).toHaveBeenCalledTimes(1);
     expect(props.onConfirm).not.toHaveBeenCalled();
   });

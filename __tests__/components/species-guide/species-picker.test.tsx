@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {
   pressButton,
   pressControl,
   renderApp,
+  settleApp,
   typeText,
 } from '../../support/render-app';
 import {startSignedInApp} from '../../support/test-app';
@@ -32,6 +33,16 @@ test('a species can be selected from its guide page', async () => {
   await pressButton('Choose this species');
 
   expect(screen.getByLabelText('Species: Cuckoo ray')).toBeOnTheScreen();
+});
+
+test("Android's back button returns from a guide page to the search results", async () => {
+  await typeText('Search species', 'cuckoo');
+  await pressButton('About Cuckoo ray');
+
+  fireEvent(screen.getByText(/large black eyespot/), 'requestClose');
+  await settleApp();
+
+  expect(screen.getByLabelText('About Cuckoo ray')).toBeOnTheScreen();
 });
 
 test('the species of the current region are listed first', async () => {
