@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -27,11 +28,12 @@ export function DeviceMap({
   onPress,
   onViewportChange,
   style,
-}: MapProps): ReactElement {
+}: MapProps): ReactElement | null {
   const mapRef = useRef<MapView>(null);
   const appliedViewportRef = useRef(viewport);
   const [initialRegion] = useState(() => convertToRegion(viewport));
   const [isReady, setIsReady] = useState(false);
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -50,6 +52,11 @@ export function DeviceMap({
     if (nativeEvent.action !== 'marker-press') {
       onPress?.(convertToPosition(nativeEvent.coordinate));
     }
+  }
+
+  // An Android map that leaves the window before it is ready never draws a marker.
+  if (!isFocused && !isReady) {
+    return null;
   }
 
   return (

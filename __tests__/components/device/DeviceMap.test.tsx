@@ -8,6 +8,11 @@ import type {
 } from '../../../components/platform-components';
 
 const mockAnimateToRegion = jest.fn();
+let mockIsFocused = true;
+
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => mockIsFocused,
+}));
 
 jest.mock('react-native-maps', () => {
   const {useImperativeHandle} = require('react');
@@ -64,6 +69,7 @@ function emitMapEvent(eventName: string, ...eventArguments: unknown[]) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  mockIsFocused = true;
 });
 
 test('applies a viewport that arrived before the map was ready', () => {
@@ -138,4 +144,19 @@ test.each([
     'tracksViewChanges',
     isTracking,
   );
+});
+
+test('discards a native map whose screen is hidden before it is ready', () => {
+  render(createMap());
+  mockIsFocused = false;
+  screen.rerender(createMap());
+  expect(screen.queryByTestId('map')).toBeNull();
+});
+
+test('keeps a ready map while its screen is hidden', () => {
+  render(createMap());
+  emitMapEvent('mapReady');
+  mockIsFocused = false;
+  screen.rerender(createMap());
+  expect(screen.getByTestId('map')).toBeOnTheScreen();
 });
