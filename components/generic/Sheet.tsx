@@ -1,7 +1,15 @@
 import X from 'lucide-react-native/icons/x';
+import {useEffect, useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Platform, ScrollView, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
@@ -28,6 +36,28 @@ export interface SheetProps {
   isFullHeight?: boolean;
   footer?: ReactNode;
   children: ReactNode;
+}
+
+function ScrollingContent({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // A sheet's text input comes last, and iOS does not scroll a multiline one into view.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
 }
 
 export function Sheet({
@@ -61,7 +91,17 @@ export function Sheet({
       statusBarTranslucent
       useNativeDriver
       onBackButtonPress={onBack}
-      onBackdropPress={onClose}
+      // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+      onModalWillShow={Keyboard.dismiss}
+      // The default backdrop is an unlabelled button, and TalkBack's first stop.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      }
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
@@ -90,11 +130,7 @@ export function Sheet({
           {isFullHeight ? (
             <View style={styles.fullHeight}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <ScrollingContent>{children}</ScrollingContent>
           )}
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
@@ -105,6 +141,7 @@ export function Sheet({
 
 const useStyles = createThemedStyles(({colors}) => ({
   modal: {margin: 0},
+  backdrop: {backgroundColor: colors.backdrop, flex: 1},
   container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     backgroundColor: colors.background,

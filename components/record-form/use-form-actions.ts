@@ -100,7 +100,6 @@ export function useFormActions(
   }
 
   async function confirmLeaving(action: NavigationAction): Promise<void> {
-    Keyboard.dismiss();
     isLeavePromptOpen.current = true;
     const choice = await showDialog({
       title: t('recordForm.leave.title'),

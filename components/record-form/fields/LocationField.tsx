@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useImperativeHandle, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Keyboard, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {ProjectId} from '../../../models/catalog';
 import {formatCoordinates} from '../../../models/formatters';
@@ -125,7 +125,6 @@ export function LocationField({
   const gps = useGpsLocation(field, openMap);
 
   function openMap(): void {
-    Keyboard.dismiss();
     setMapLocation(field.value);
     setIsMapVisible(true);
   }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {MIN_TARGET_SIZE, fonts, spacing} from '../../../stylesheets';
@@ -27,6 +28,7 @@ export function NumberInput({
   leadingButton,
   trailingButton,
 }: NumberInputProps): ReactElement {
+  const {t} = useTranslation();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -42,6 +44,8 @@ export function NumberInput({
           aria-label={unit ? `${label} (${unit})` : label}
           inputMode={inputMode}
           enterKeyHint="done"
+          // The button above the iOS number pad is in English by default.
+          inputAccessoryViewButtonLabel={t('common.done')}
           selectTextOnFocus
           value={text}
           onChangeText={field.changeValue}
