@@ -72,11 +72,12 @@ function SearchStatus({search}: SearchProps): ReactElement | null {
   const {points, status, refetch} = search.pointsResult;
   if (status === 'loading') {
     return (
-      <MapOverlay style={styles.spinner}>
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.primary}
-        />
+      <MapOverlay
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={styles.spinner}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
       </MapOverlay>
     );
   }

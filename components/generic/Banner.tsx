@@ -8,6 +8,7 @@ import {Column} from './Column';
 import {Icon} from './Icon';
 import type {IconSource} from './Icon';
 import {Row} from './Row';
+import {useAnnouncement} from './use-announcement';
 
 interface BannerProps {
   icon: IconSource;
@@ -17,6 +18,8 @@ interface BannerProps {
   tone?: Tone;
   /** Square corners, for use directly under the header. */
   isFullWidth?: boolean;
+  /** Reads `message` to screen reader users. On a phone, the roles `alert` and `status` do not. */
+  isAnnounced?: boolean;
   /** Actions, shown under the text. */
   children?: ReactNode;
 }
@@ -27,9 +30,11 @@ export function Banner({
   message,
   tone = 'warning',
   isFullWidth = false,
+  isAnnounced = false,
   children,
 }: BannerProps): ReactElement {
   const {tints} = useTheme();
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <Column
       gap="xs"

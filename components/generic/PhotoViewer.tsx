@@ -35,7 +35,10 @@ export function PhotoViewer({
   return (
     <Modal animationType="fade" statusBarTranslucent onRequestClose={onClose}>
       {/* An Android modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.container}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={onClose}
+        collapsable={false}
+        style={styles.container}>
         {sources.length > 0 && (
           <Gallery
             sources={sources}

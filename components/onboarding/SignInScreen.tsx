@@ -97,7 +97,11 @@ export function SignInScreen({
           />
         </View>
         {failure && (
-          <Banner icon={CloudOff} message={t(`onboarding.${failure}`)} />
+          <Banner
+            isAnnounced
+            icon={CloudOff}
+            message={t(`onboarding.${failure}`)}
+          />
         )}
         <Button
           label={t('onboarding.signIn')}

@@ -14,7 +14,6 @@ import {ButtonRow} from '../generic/ButtonRow';
 import {Column} from '../generic/Column';
 import {Screen} from '../generic/Screen';
 import {ScreenTitle} from '../generic/ScreenTitle';
-import {useAnnouncement} from '../generic/use-announcement';
 import {FormControllerContext} from './form-context';
 import type {FieldName, FormController} from './form-context';
 import {FormNotice} from './FormNotice';
@@ -42,13 +41,6 @@ function useServerErrors(
   }, [initialErrors, methods, scroller]);
 }
 
-function FailureBanner({message}: {message: string}): ReactElement {
-  useAnnouncement(message);
-  return (
-    <Banner isFullWidth tone="danger" icon={CircleAlert} message={message} />
-  );
-}
-
 export function FormLayout({
   initialForm,
   title,
@@ -68,7 +60,11 @@ export function FormLayout({
       scrollViewRef={controller.scroller.scrollViewRef}
       banner={
         (hasStorageFailed || isRefused) && (
-          <FailureBanner
+          <Banner
+            isAnnounced
+            isFullWidth
+            tone="danger"
+            icon={CircleAlert}
             message={t(
               hasStorageFailed
                 ? 'common.saveFailed.message'

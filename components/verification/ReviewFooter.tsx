@@ -17,7 +17,6 @@ import type {ButtonProps} from '../generic/Button';
 import {ButtonRow} from '../generic/ButtonRow';
 import {Column} from '../generic/Column';
 import {Row} from '../generic/Row';
-import {useAnnouncement} from '../generic/use-announcement';
 import {SpeciesPickerSheet} from '../species-guide/SpeciesPickerSheet';
 import {RejectSheet} from './RejectSheet';
 import {RestrictionButtons} from './RestrictionButtons';
@@ -38,10 +37,9 @@ function ConflictNotice({
   const {t} = useTranslation();
   const message = t(`verification.conflict.${conflict.type}`);
   const changedRecord = conflict.type === 'changed' ? conflict.record : null;
-  useAnnouncement(message);
   return (
     <>
-      <Banner icon={TriangleAlert} message={message} />
+      <Banner isAnnounced icon={TriangleAlert} message={message} />
       <Button
         label={t(
           changedRecord

@@ -1,6 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {LIMITS} from '../../../models/catalog';
+import {recordForm} from '../../../translation/resources/en/record-form';
 import {pressButton, settleApp} from '../../support/render-app';
 import {openRecordForm, submitForm} from './form-helpers';
 
@@ -43,6 +45,19 @@ test('a denied camera offers the system settings', async () => {
   await pressButton('Camera');
 
   expect(screen.getByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
+});
+
+test('a denied camera is announced to screen readers', async () => {
+  const app = await openRecordForm('sighting');
+  app.adapters.photoPicker.takePhoto = async () => ({
+    status: 'permission_denied',
+  });
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await pressButton('Camera');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    recordForm.photos.permission_denied,
+  );
 });
 
 test('an unreadable photo is reported', async () => {

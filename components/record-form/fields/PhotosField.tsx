@@ -33,6 +33,7 @@ function ImportFailureBanner({
   if (result.status === 'imported') {
     return result.failedCount === 0 ? null : (
       <Banner
+        isAnnounced
         icon={CircleAlert}
         message={t('recordForm.photos.failed', {count: result.failedCount})}
       />
@@ -40,6 +41,7 @@ function ImportFailureBanner({
   }
   return (
     <Banner
+      isAnnounced
       icon={CircleAlert}
       message={t(`recordForm.photos.${result.status}`)}>
       {result.status === 'permission_denied' && <SettingsButton />}
