@@ -1,5 +1,6 @@
 import type {Language} from './api-types';
 import type {Position} from './geometry';
+import {extractFromMapLink} from './map-links';
 import {normalizeNumericText} from './number-input';
 import {validatePosition} from './validation';
 import type {ValidationCode} from './validation';
@@ -13,9 +14,12 @@ export type ParsedCoordinates =
 interface Coordinate {
   degrees: number;
   axis: keyof Position | undefined;
+  hasMinutes: boolean;
   /** Equal for coordinates written in the same notation. */
   notation: string;
 }
+
+type CoordinatePair = [Coordinate, Coordinate];
 
 const HEMISPHERES: Record<string, {axis: keyof Position; sign: number}> = {
   N: {axis: 'lat', sign: 1},
@@ -35,16 +39,21 @@ const LETTER_O_MEANINGS: Partial<Record<Language, string>> = {
   pt: 'W',
 };
 
-// In order of preference: a link can hold both its pin and the map's centre.
-const MAP_LINK_PATTERNS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&](?:q|query|ll|coordinate)=(-?[\d.]+)(?:,|%2C)\+?(-?[\d.]+)/i,
-  /(?:@|geo:)(-?[\d.]+),(-?[\d.]+)/,
-];
 const MAX_TEXT_LENGTH = 2000;
 // In "50,35,5", either comma could be the decimal one.
 const THREE_COMMA_GROUPS = /^\W*\d+,\d+,\d+\W*$/;
-const AXIS_LABELS = /\b(LAT|LON|LNG)[A-Z]*\.?/g;
+// In "52.1 - 4.3", the dash could be a separator or a sign.
+const SPACED_DASH = /[\d°]\s+[-\u2010-\u2015]\s+[\d.,°\s]+$/;
+const LABELS = /\b(LAT|LON|LNG|DEG)[A-Z]*\.?/g;
+const HEMISPHERE_NAMES = /NORTH|SOUTH|EAST|WEST/g;
+// Nautical charts write 50°21'·5N.
+const CHART_DECIMAL_POINT = /['’′][.·](?=\d)/g;
+// Navigational warnings write 50-21.5N.
+const HYPHENATED_COORDINATE =
+  /(?:^|[^\d.,-])\d{1,3}(?:-\d\d){1,2}[\d.,]* ?[A-Z]/g;
+// GPS receivers write 5021.500,N,00509.000,W.
+const NMEA_POSITION =
+  /^(\d\d)(\d\d\.\d+)[, ]*([NS])[, ]*(\d{3})(\d\d\.\d+)[, ]*([EW])$/;
 const LONGITUDE_LABEL_FIRST = /\b(LON|LNG).*\bLAT/is;
 const SYMBOLS = /[°º˚*'"`´‘’“”′″()[\]:=]/g;
 const TOKENS = /[+-]?\d+(?:\.\d+)?|[A-Z]+|\S/g;
@@ -52,24 +61,31 @@ const SEPARATOR = /^[,;/]$/;
 const COORDINATE =
   /^(?:([A-Z]) )?([+-]?)((?:\d+ ){0,2}\d+(?:\.\d+)?)(?: ([A-Z]))?$/;
 
-function extractFromMapLink(text: string): string {
-  const match = MAP_LINK_PATTERNS.map(pattern => pattern.exec(text)).find(
-    Boolean,
-  );
-  return match ? `${match[1]};${match[2]}` : text;
-}
-
 function splitIntoTokens(text: string): string[] {
   const plainText = normalizeNumericText(
-    extractFromMapLink(text).replace(SYMBOLS, ' '),
+    extractFromMapLink(text)
+      .replace(CHART_DECIMAL_POINT, '.')
+      .replace(SYMBOLS, ' '),
   )
     .toUpperCase()
-    .replace(AXIS_LABELS, ' ');
+    .replace(LABELS, ' ')
+    .replace(HEMISPHERE_NAMES, name => name.charAt(0))
+    .replace(HYPHENATED_COORDINATE, match => match.replaceAll('-', ' '));
   const hasDecimalPoint = /\d\.\d/.test(plainText);
   const pointText = hasDecimalPoint
     ? plainText
     : plainText.replace(/(\d+),(\d+)/g, '$1.$2');
-  return pointText.replace(/[.,;\s]+$/, '').match(TOKENS) ?? [];
+  return (
+    pointText
+      .replace(/[.,;\s]+$/, '')
+      .replace(NMEA_POSITION, '$1 $2 $3 $4 $5 $6')
+      .match(TOKENS) ?? []
+  );
+}
+
+/** Unlike decimal degrees, minutes are normally written unsigned on both sides of the meridian. */
+function lacksHemisphere(tokens: string[], [first]: CoordinatePair): boolean {
+  return first.hasMinutes && !/[A-Z+-]/.test(tokens.join(''));
 }
 
 function parseCoordinate(tokens: string[]): Coordinate | null {
@@ -94,23 +110,20 @@ function parseCoordinate(tokens: string[]): Coordinate | null {
       (direction * (degrees + minutes / 60 + seconds / 3600)).toFixed(7),
     ),
     axis: hemisphere?.axis,
+    hasMinutes: digits.includes(' '),
     notation: text.replace(/[A-Z]/g, 'N').replace(/[+\-\d.]+/g, '0'),
   };
 }
 
 /** Every way to read `tokens` as two coordinates; among several, those in one notation. */
-function findCoordinatePairs(
-  tokens: string[],
-): Array<[Coordinate, Coordinate]> {
-  const pairs = tokens.flatMap(
-    (token, index): Array<[Coordinate, Coordinate]> => {
-      const first = parseCoordinate(tokens.slice(0, index));
-      const second = parseCoordinate(
-        tokens.slice(SEPARATOR.test(token) ? index + 1 : index),
-      );
-      return first && second ? [[first, second]] : [];
-    },
-  );
+function findCoordinatePairs(tokens: string[]): CoordinatePair[] {
+  const pairs = tokens.flatMap((token, index): CoordinatePair[] => {
+    const first = parseCoordinate(tokens.slice(0, index));
+    const second = parseCoordinate(
+      tokens.slice(SEPARATOR.test(token) ? index + 1 : index),
+    );
+    return first && second ? [[first, second]] : [];
+  });
   const uniformPairs = pairs.filter(
     ([first, second]) => first.notation === second.notation,
   );
@@ -139,7 +152,9 @@ export function parseCoordinates(
   if (
     otherPairs.length > 0 ||
     tokens.includes('O') ||
-    THREE_COMMA_GROUPS.test(text)
+    THREE_COMMA_GROUPS.test(text) ||
+    SPACED_DASH.test(text) ||
+    (pair && lacksHemisphere(tokens, pair))
   ) {
     return createFailure('ambiguous_coordinates');
   }

@@ -19,6 +19,13 @@ interface ParsedField {
   errorCode?: NumberErrorCode;
 }
 
+// NUL and unpaired surrogates are invisible, and the server refuses both.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+function parseText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
 function collectParseErrors(
   fields: Record<string, ParsedField>,
   pathPrefix = '',
@@ -68,7 +75,7 @@ function parseObservation({
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
     accuracyM: location?.accuracyM ?? null,
-    notes: notes.trim(),
+    notes: parseText(notes),
   };
 }
 
@@ -87,7 +94,9 @@ export function parseRecordValues(
       surveyId,
       speciesId,
       unlistedSpeciesName:
-        speciesId === null ? values.unlistedSpeciesName.trim() || null : null,
+        speciesId === null
+          ? parseText(values.unlistedSpeciesName) || null
+          : null,
       speciesConfidence: values.speciesConfidence ?? 'unsure',
       count: count.value,
       details: Object.fromEntries(

@@ -12,17 +12,22 @@ export interface ParsedNumber {
 const DISPLAY_FRACTION_DIGITS = 2;
 
 const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g;
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+// An Arabic or Persian phone's keypad has these digits, also when the app is in English.
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
 const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED_NUMBER =
   /^([+-]?[1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const GROUP_OR_FRACTION = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Maps the digits, spaces and minus signs of any keyboard or pasted text to ASCII. */
+/** Maps full-width and Arabic digits, spaces and minus signs to ASCII. */
 export function normalizeNumericText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(MINUS_SIGNS, '-')
     .replace(/\s+/g, ' ')
     .replace(/([+-]) /g, '$1')

@@ -144,3 +144,7 @@ describe('rebaseForm', () => {
     expect(photoIds).toEqual(['theirs', 'mine']);
   });
 });
+
+test('notes keep emoji and lose the characters that the server cannot store', () => {
+  expect(getContent({notes: '🦈 tope\0 \ud83e'}).notes).toBe('🦈 tope');
+});

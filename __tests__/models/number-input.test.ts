@@ -13,6 +13,7 @@ describe('parseDecimal', () => {
     ['1.234,5', 1234.5],
     ['\u2212 3', -3],
     ['１２．５', 12.5],
+    ['\u0661\u0662\u066b\u0665', 12.5],
     ['', null],
   ])('reads %j as %s', (text, value) => {
     expect(parseDecimal(text)).toEqual({value});
