@@ -31,21 +31,24 @@ function validateSurveyValues(values: SurveyFormValues): ValidationError[] {
   return mapToFormErrors([...parseErrors, ...validateSurveyInput(content)]);
 }
 
+/** As on the server, a time that an edit leaves unchanged never becomes too old. */
 export function validateForm(form: EntryForm): ValidationError[] {
-  return form.kind === 'record'
-    ? validateRecordValues(form.values)
-    : validateSurveyValues(form.values);
+  const errors =
+    form.kind === 'record'
+      ? validateRecordValues(form.values)
+      : validateSurveyValues(form.values);
+  return form.values.observedAt === form.baseRecord?.observedAt
+    ? errors.filter(({code}) => code !== 'too_old')
+    : errors;
 }
 
-function createFormSchema<Values>(
-  validateValues: (values: Values) => ValidationError[],
+/** A schema for the values of `form` while it is being edited. */
+export function createFormSchema<Values extends EntryForm['values']>(
+  form: EntryForm,
 ): z.ZodType<Values, Values> {
   return z.custom<Values>().superRefine((values, context) => {
-    for (const {field, code} of validateValues(values)) {
+    for (const {field, code} of validateForm({...form, values} as EntryForm)) {
       context.addIssue({code: 'custom', path: field.split('.'), message: code});
     }
   });
 }
-
-export const recordFormSchema = createFormSchema(validateRecordValues);
-export const surveyFormSchema = createFormSchema(validateSurveyValues);

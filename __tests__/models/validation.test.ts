@@ -1,6 +1,6 @@
 import validationCases from '../../catalog/validation-cases.json';
 import type {RecordInput} from '../../models/api-types';
-import {recordFormSchema, validateForm} from '../../models/form-validation';
+import {createFormSchema, validateForm} from '../../models/form-validation';
 import {createObservedAt} from '../../models/observed-at';
 import {profileFormSchema} from '../../models/profile-form';
 import {validateRecordInput} from '../../models/validation';
@@ -68,9 +68,9 @@ describe('forms', () => {
   });
 
   test('the resolver schema reports a code at the field’s path', () => {
-    const {error} = recordFormSchema.safeParse(
-      buildRecordForm({projectId: 'entanglement'}).values,
-    );
+    const form = buildRecordForm({projectId: 'entanglement'});
+
+    const {error} = createFormSchema(form).safeParse(form.values);
 
     expect(error?.issues).toMatchObject([
       {path: ['details', 'material'], message: 'required'},

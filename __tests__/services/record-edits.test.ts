@@ -35,6 +35,22 @@ test('an edit keeps the observer’s time and offset', async () => {
   );
 });
 
+describe('once the observation is over five years old', () => {
+  beforeEach(() => jest.setSystemTime(new Date('2031-06-01T12:00:00Z')));
+
+  test('its notes can be edited', async () => {
+    await app.submitEdit(id, {notes: 'Edited'});
+
+    expect(app.serverLogbook.getRecords()).toMatchObject([{notes: 'Edited'}]);
+  });
+
+  test('its time cannot change to another that is too old', async () => {
+    await expect(
+      app.submitEdit(id, {observedAt: '2026-03-03T07:30:00+11:00'}),
+    ).rejects.toThrow('too_old');
+  });
+});
+
 test('an edit whose response was lost is applied once', async () => {
   app.network.failRequests('PUT /records/{id}', 'lost_response', 1);
   await app.submitEdit(id, {notes: 'Edited'});
@@ -127,7 +143,7 @@ test('an edit of a record deleted elsewhere is reported, not retried, and blocks
     conflict: 'record_deleted',
     notes: 'Mine',
   });
-  expect(app.network.requests).toEqual([]);
+  expect(app.network.getRequests('PUT /records/{id}')).toEqual([]);
 });
 
 test('an edit of a deleted record becomes a new record with its new photo', async () => {

@@ -2,16 +2,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef, useState} from 'react';
 import type {RefObject} from 'react';
 import {useForm} from 'react-hook-form';
-import type {z} from 'zod';
 
 import type {EntryForm} from '../../models/form-types';
-import {recordFormSchema, surveyFormSchema} from '../../models/form-validation';
+import {createFormSchema} from '../../models/form-validation';
 import {useAppSelector, useServices} from '../../store/hooks';
 import {selectUnfinishedForms} from '../../store/logbook-selectors';
 import type {FormController, FormValues} from './form-context';
 import {useFieldScroller} from './use-field-scroller';
-
-const SCHEMAS = {record: recordFormSchema, survey: surveyFormSchema};
 
 export interface EntryFormState {
   controller: FormController;
@@ -29,9 +26,7 @@ export function useEntryForm(initialForm: EntryForm): EntryFormState {
   const scroller = useFieldScroller();
   const methods = useForm<FormValues>({
     defaultValues: initialForm.values,
-    resolver: zodResolver(
-      SCHEMAS[initialForm.kind] as z.ZodType<FormValues, FormValues>,
-    ),
+    resolver: zodResolver(createFormSchema<FormValues>(initialForm)),
     shouldFocusError: false,
   });
   const hasRecoveryCopy = useAppSelector(state =>
