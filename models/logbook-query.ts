@@ -1,4 +1,3 @@
-import {PROJECT_IDS} from './catalog';
 import type {ProjectId} from './catalog';
 import {isCountedRecord} from './logbook-item';
 import type {LogbookItem} from './logbook-item';
@@ -126,18 +125,6 @@ export function groupByMonth(items: readonly LogbookItem[]): MonthGroup[] {
     groups.set(month, group);
   }
   return [...groups.values()];
-}
-
-export function countRecordsByProject(
-  items: readonly LogbookItem[],
-): Record<ProjectId, number> {
-  const recordCounts = Object.fromEntries(
-    PROJECT_IDS.map(id => [id, 0]),
-  ) as Record<ProjectId, number>;
-  for (const {projectId} of items.filter(isCountedRecord)) {
-    recordCounts[projectId] += 1;
-  }
-  return recordCounts;
 }
 
 /** Totals for the `monthCount` months that end with `lastMonth` ("2026-03"), oldest first. */

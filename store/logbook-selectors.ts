@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
 import type {CardProgress, UserCard} from '../models/api-types';
-import type {LogbookItem, RecordItem} from '../models/logbook-item';
+import type {LogbookItem} from '../models/logbook-item';
 import type {AccountState, UnfinishedForm} from '../services/account-state';
 import type {RootState} from '.';
 import {findItem} from './logbook-slice';
@@ -16,16 +16,6 @@ export const selectLogbookItem = (
 export const selectLogbookItems = createSelector(
   [(state: RootState) => state.logbook.buckets],
   (buckets): LogbookItem[] => buckets.flatMap(bucket => Object.values(bucket)),
-);
-
-/** Scans the logbook. */
-export const selectSurveyRecords = createSelector(
-  [selectLogbookItems, (_state: RootState, surveyId: string) => surveyId],
-  (items, surveyId) =>
-    items.filter(
-      (item): item is RecordItem =>
-        item.kind === 'record' && item.surveyId === surveyId,
-    ),
 );
 
 export const selectLogbookTotals = (state: RootState): LogbookTotals =>

@@ -1,10 +1,10 @@
 import {createAction} from '@reduxjs/toolkit';
 import type {UnknownAction} from '@reduxjs/toolkit';
 
+import {PROJECT_IDS} from '../models/catalog';
 import type {ProjectId} from '../models/catalog';
 import {isCountedRecord} from '../models/logbook-item';
 import type {LogbookItem} from '../models/logbook-item';
-import {countRecordsByProject} from '../models/logbook-query';
 import type {LogbookChange, LogbookEvent} from '../services/account-manager';
 
 const BUCKET_COUNT = 256;
@@ -30,7 +30,9 @@ export interface LogbookState {
 const INITIAL_STATE: LogbookState = {
   buckets: Array.from({length: BUCKET_COUNT}, () => ({})),
   totals: {itemCount: 0, draftCount: 0, queuedCount: 0, attentionCount: 0},
-  recordCountByProject: countRecordsByProject([]),
+  recordCountByProject: Object.fromEntries(
+    PROJECT_IDS.map(id => [id, 0]),
+  ) as Record<ProjectId, number>,
 };
 
 export const logbookUpdated = createAction<LogbookEvent>('logbook/updated');

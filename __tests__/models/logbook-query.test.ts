@@ -3,7 +3,6 @@ import {createEntry} from '../../models/entry';
 import {createLogbookItem} from '../../models/logbook-item';
 import {
   countRecordsByMonth,
-  countRecordsByProject,
   createLogbookSearch,
   groupByMonth,
 } from '../../models/logbook-query';
@@ -86,16 +85,6 @@ test('groups by the observer’s month, with one heading for each', () => {
     {month: '2026-02', items: [{id: 'shark'}]},
     {month: '2025-12', items: [{id: 'survey'}]},
   ]);
-});
-
-test('project totals leave out drafts and surveys', () => {
-  expect(countRecordsByProject(ITEMS)).toEqual({
-    eggcase: 1,
-    sighting: 0,
-    basking: 1,
-    angling: 0,
-    entanglement: 0,
-  });
 });
 
 test('month totals include empty months across a new year', () => {

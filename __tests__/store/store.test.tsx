@@ -12,9 +12,8 @@ import {
 import {
   selectLogbookTotals,
   selectRecordCountByProject,
-  selectSurveyRecords,
 } from '../../store/logbook-selectors';
-import {buildRecordForm} from '../support/fixtures';
+import {buildRecordForm, buildSurveyForm} from '../support/fixtures';
 import {flushPromises, startSignedInApp} from '../support/test-app';
 import type {TestApp} from '../support/test-app';
 
@@ -45,16 +44,18 @@ function Providers({children}: {children: ReactNode}) {
 }
 
 describe('logbook', () => {
-  test('totals follow submissions, drafts and deletions', async () => {
+  test('totals follow submissions, surveys, drafts and deletions', async () => {
     const {id} = await app.submitRecord();
     await app.submitRecord();
+    await app.services.forms.submitForm(buildSurveyForm());
+    await flushPromises();
     await app.setOnline(false);
     await app.submitRecord({projectId: 'sighting'});
     await app.services.forms.saveDraft(buildRecordForm());
     await app.services.records.deleteEntry(id);
 
     expect(selectLogbookTotals(app.state)).toEqual({
-      itemCount: 3,
+      itemCount: 4,
       draftCount: 1,
       queuedCount: 1,
       attentionCount: 0,
@@ -72,14 +73,6 @@ describe('logbook', () => {
     await app.submitRecord();
 
     expect(app.getItem(id)).toBe(item);
-  });
-
-  test('finds the records of one search', async () => {
-    const {surveyId} = (await app.submitRecord()).values;
-    await app.submitRecord({surveyId});
-    await app.submitRecord();
-
-    expect(selectSurveyRecords(app.state, surveyId!)).toHaveLength(2);
   });
 
   test('a hidden list catches up only when it becomes visible', async () => {
