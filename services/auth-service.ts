@@ -19,8 +19,9 @@ export interface AuthService {
   /** Works offline. Unsent entries stay on the device for this account. */
   signOut(): Promise<void>;
   updateProfile(profile: ProfileInput): Promise<User>;
+  refreshProfile(): Promise<User>;
   /** Fetches the profile, and sets its mail language to the app's. */
-  refreshProfile(): Promise<void>;
+  synchronizeProfile(): Promise<void>;
   deleteAccount(options: {keepRecords: boolean}): Promise<void>;
 }
 
@@ -81,9 +82,16 @@ export function createAuthService(
     return user;
   }
 
+  async function refreshProfile(api = requireClient()): Promise<User> {
+    const user = await api.request(client => client.GET('/me'));
+    await sessions.updateUser(user);
+    return user;
+  }
+
   return {
     state: sessions.state,
     signIn: shareConcurrentCalls(signIn),
+    refreshProfile,
     updateProfile,
     async signOut() {
       const refreshToken = await keychain.readRefreshToken().catch(() => null);
@@ -92,10 +100,9 @@ export function createAuthService(
         revokeSession(refreshToken).catch(ignoreError);
       }
     },
-    async refreshProfile() {
+    async synchronizeProfile() {
       const api = requireClient();
-      const user = await api.request(client => client.GET('/me'));
-      await sessions.updateUser(user);
+      const user = await refreshProfile(api);
       const {alias, showAlias, contactEmail, homeRegionId} = user;
       if (alias !== null && user.language !== getLanguage()) {
         await updateProfile(
@@ -105,8 +112,9 @@ export function createAuthService(
       }
     },
     async deleteAccount({keepRecords}) {
+      const api = requireClient();
       try {
-        await requireClient().request(client =>
+        await api.request(client =>
           client.DELETE('/me', {params: {query: {keepRecords}}}),
         );
       } catch (error) {
@@ -119,7 +127,7 @@ export function createAuthService(
           throw error;
         }
       }
-      await sessions.endSession('account_deleted');
+      await sessions.eraseAccount(api.userId);
     },
   };
 }

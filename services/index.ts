@@ -83,6 +83,9 @@ export function createServices(
     userId: string,
     reason: SessionEndReason,
   ): Promise<void> {
+    if (settings.state.getValue().lastMapCenter !== null) {
+      settings.updateSettings({lastMapCenter: null});
+    }
     await accounts.waitUntilClosed();
     await adapters.imageCache.clearImages().catch(ignoreError);
     if (reason === 'account_deleted') {
@@ -99,21 +102,24 @@ export function createServices(
     }
   }
 
-  function refreshProfile(): void {
-    auth.refreshProfile().catch(ignoreError);
+  function synchronizeProfile(): void {
+    auth.synchronizeProfile().catch(ignoreError);
   }
 
   function resumeIfActive(isActive: boolean): void {
     if (isActive) {
       settings.refreshLocale();
-      refreshProfile();
+      synchronizeProfile();
       void accounts.synchronize();
     }
   }
 
   // Subscribed before the store, so that no screen sees one user with another's logbook.
   sessions.state.subscribe(openCurrentAccount);
-  events.subscribeToTopic('profile', refreshProfile);
+  // Read-only: two phones with different languages would overwrite each other's without end.
+  events.subscribeToTopic('profile', () =>
+    auth.refreshProfile().catch(ignoreError),
+  );
   // Every upload causes this message, so it must not override the queue's backoff.
   events.subscribeToTopic('records', () =>
     accounts.getAccount().sync?.refreshLogbook(),
@@ -148,13 +154,17 @@ export function createServices(
         subscribeToSelection(
           settings.state,
           state => state.language,
-          refreshProfile,
+          synchronizeProfile,
+        ),
+        subscribeToSelection(
+          sessions.state,
+          state => state.user?.id,
+          synchronizeProfile,
         ),
       ];
       await settings.loadSettings();
       await sessions.restoreSession();
       openCurrentAccount();
-      refreshProfile();
     },
     stop() {
       isRunning = false;

@@ -33,6 +33,8 @@ export interface SessionManager {
   /** Ignored unless `user` is still the one signed in. */
   updateUser(user: User): Promise<void>;
   endSession(reason: SessionEndReason): Promise<void>;
+  /** Ends the session only if `userId` is still the one signed in. */
+  eraseAccount(userId: string): Promise<void>;
 }
 
 export function createSessionManager(
@@ -94,6 +96,10 @@ export function createSessionManager(
     state,
     endSession,
     getClient: () => client,
+    eraseAccount: userId =>
+      client?.userId === userId
+        ? endSession('account_deleted')
+        : clearAccountData(userId, 'account_deleted').catch(ignoreError),
     async restoreSession() {
       const user = await readCachedDocument(storage, USER_KEY, USER_FORMAT);
       if (state.getValue().status !== 'restoring') {

@@ -208,6 +208,23 @@ describe('deleting the account', () => {
     expectErasedDevice();
   });
 
+  test('a late response erases the deleted account and not the next one', async () => {
+    const releaseRequest = app.network.holdRequests('DELETE /me');
+    const deletion = app.services.auth.deleteAccount({keepRecords: true});
+    await app.signOut();
+    await app.signIn('ben');
+    const form = await app.takePhotos(buildRecordForm(), 1);
+    await app.services.forms.saveDraft(form);
+
+    releaseRequest();
+    await deletion;
+
+    expect(app.getItems()).toMatchObject([{id: form.id}]);
+    expect([...app.adapters.files.relativePaths]).toEqual([
+      form.values.photos[0]?.relativePath,
+    ]);
+  });
+
   test('a second phone erases its copy at its next refresh', async () => {
     const otherPhone = await startSignedInApp(createFakeAdapters(app.server));
     await otherPhone.services.auth.deleteAccount({keepRecords: true});

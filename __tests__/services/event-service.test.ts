@@ -147,6 +147,15 @@ describe('topics', () => {
     expect(app.state.session.user?.role).toBe('verifier');
   });
 
+  test('`profile` does not send back a language that another phone replaced', async () => {
+    const app = await startSignedInApp();
+    app.server.getAccount(DEFAULT_LOGIN).user.language = 'fr';
+
+    await sendTopics(app, 'profile');
+
+    expect(app.network.getRequests('PUT /me')).toEqual([]);
+  });
+
   test('a burst of `community` causes one request at its start and one after it', async () => {
     const app = await startSignedOutApp();
     const query = {lat: 50, lng: -5, radiusKm: 10};

@@ -52,6 +52,24 @@ test('a language chosen offline reaches the server without reverting other profi
   expect(user).toMatchObject({language: 'nl', alias: 'Changed elsewhere'});
 });
 
+test('signing in sets the language of mail to that of the app', async () => {
+  const app = await startSignedOutApp();
+
+  await app.signIn(DEFAULT_LOGIN, {language: 'fr'});
+
+  expect(app.server.getAccount(DEFAULT_LOGIN).user.language).toBe('en');
+});
+
+test('signing out clears the last map centre', async () => {
+  const app = await startSignedInApp();
+  app.services.settings.updateSettings({lastMapCenter: BEACH});
+  await app.signOut();
+
+  await app.restart();
+
+  expect(selectSettings(app.state).lastMapCenter).toBeNull();
+});
+
 test('the location service delivers only fresh fixes', async () => {
   const {adapters, services} = await startSignedOutApp();
   const onFix = jest.fn();
