@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {Language} from './api-types';
-import {createEntry, isQueuedSave} from './entry';
+import {createEntry, getEntryKind, isPhotoFlagged, isQueuedSave} from './entry';
 import type {Entry} from './entry';
 import {rebaseForm} from './form-merge';
 import type {EntryForm} from './form-types';
@@ -44,12 +44,18 @@ export function queueSave(entry: Entry | null, form: EntryForm): Entry {
   };
 }
 
+// A queued record may have uploaded photos. An unsent survey must leave its id free for reuse.
+function isLocalOnly(entry: Entry): boolean {
+  return (
+    entry.serverRecord === null &&
+    (entry.pendingChange === null ||
+      (getEntryKind(entry) === 'survey' && canReturnToDraft(entry)))
+  );
+}
+
 /** Replacing a sent save is safe: the server's tombstone wins in either order of arrival. */
 export function queueDelete(entry: Entry | null): Entry | null {
-  if (
-    entry === null ||
-    (entry.serverRecord === null && entry.pendingChange === null)
-  ) {
+  if (entry === null || isLocalOnly(entry)) {
     return null;
   }
   return createEntry(entry.id, {
@@ -59,20 +65,6 @@ export function queueDelete(entry: Entry | null): Entry | null {
       kind: getEntryKind(entry),
     },
   });
-}
-
-function getEntryKind({
-  draft,
-  pendingChange,
-  serverRecord,
-}: Entry): EntryForm['kind'] {
-  if (pendingChange?.type === 'delete') {
-    return pendingChange.kind;
-  }
-  return (
-    draft?.kind ??
-    (serverRecord && 'projectId' in serverRecord ? 'record' : 'survey')
-  );
 }
 
 export function canReturnToDraft(entry: Entry | null): boolean {
@@ -112,22 +104,30 @@ export function queueMergedSave(
     : {...saveDraft(entry, form), fieldErrors};
 }
 
-export function resetPhotoFailures(entry: Entry | null): Entry | null {
-  return isQueuedSave(entry)
-    ? {
-        ...entry,
-        pendingChange: {...entry.pendingChange, failureCountByPhotoId: {}},
-      }
-    : entry;
+/** The failure counts of photos that are not flagged are kept, so that they can reach the limit. */
+export function clearPhotoFlags(entry: Entry | null): Entry | null {
+  if (!isQueuedSave(entry)) {
+    return entry;
+  }
+  const failureCountByPhotoId = Object.fromEntries(
+    Object.entries(entry.pendingChange.failureCountByPhotoId).filter(
+      ([photoId]) => !isPhotoFlagged(entry, photoId),
+    ),
+  );
+  return {
+    ...entry,
+    pendingChange: {...entry.pendingChange, failureCountByPhotoId},
+  };
 }
 
-export function removeQueuedPhoto(
+/** Allowed for a sent change too, which the server cannot have applied without that photo. */
+export function removeFlaggedPhoto(
   entry: Entry | null,
   photoId: string,
 ): Entry | null {
   if (
     !isQueuedSave(entry) ||
-    entry.pendingChange.isSent ||
+    !isPhotoFlagged(entry, photoId) ||
     entry.draft.kind !== 'record'
   ) {
     return entry;

@@ -29,7 +29,7 @@ export interface PendingDelete {
   mutationId: string;
 }
 
-/** What the device stores for one record or survey. */
+/** What the device stores for one record or survey. An empty entry is a survey's tombstone. */
 export interface Entry {
   id: string;
   /** The newest version that the server has reported. */
@@ -57,6 +57,20 @@ export function createEntry(id: string, fields: Partial<Entry>): Entry {
     conflict: null,
     ...fields,
   };
+}
+
+export function getEntryKind({
+  draft,
+  pendingChange,
+  serverRecord,
+}: Entry): EntryForm['kind'] {
+  if (pendingChange?.type === 'delete') {
+    return pendingChange.kind;
+  }
+  return (
+    draft?.kind ??
+    (serverRecord && 'projectId' in serverRecord ? 'record' : 'survey')
+  );
 }
 
 export function isQueuedSave(entry: Entry | null): entry is QueuedSave {

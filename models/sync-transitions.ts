@@ -1,4 +1,4 @@
-import {createEntry, MAX_PHOTO_FAILURE_COUNT} from './entry';
+import {createEntry, getEntryKind, MAX_PHOTO_FAILURE_COUNT} from './entry';
 import type {
   ConflictCode,
   Entry,
@@ -41,8 +41,12 @@ export function applyServerRecord(
 
 /** Unacknowledged content outlives its record, to be offered as a new draft. */
 export function applyServerDeletion(entry: Entry | null): Entry | null {
-  if (!entry?.draft) {
+  if (entry === null) {
     return null;
+  }
+  if (entry.draft === null) {
+    // The records of a deleted survey keep its id, which must not be offered to a new one.
+    return getEntryKind(entry) === 'survey' ? createEntry(entry.id, {}) : null;
   }
   return createEntry(entry.id, {
     draft: entry.draft,
@@ -123,6 +127,6 @@ export function applyFieldErrors(
   }
   return missingPhotos.reduce(
     (updatedEntry, photo) => countPhotoFailure(updatedEntry, photo.id),
-    updateChange(entry, {isSent: false}),
+    entry,
   );
 }

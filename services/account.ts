@@ -93,20 +93,25 @@ export function openAccount(
     ).catch(ignoreError);
   }
 
+  // Adoption comes first, because the Browser's copy of a form is newer than the account's.
+  async function loadForms(): Promise<void> {
+    if (api !== null) {
+      await adoptBrowserDrafts(adapters.storage, entries, recovery).catch(
+        ignoreError,
+      );
+    }
+    await recovery.loadForms();
+  }
+
   async function loadData(): Promise<void> {
     if (isLoaded) {
       return;
     }
     const [{unreadableCount}] = await Promise.all([
       entries.loadEntries(),
-      recovery.loadForms(),
+      loadForms(),
       cards.loadCards(),
     ]);
-    if (api !== null) {
-      await adoptBrowserDrafts(adapters.storage, entries, recovery).catch(
-        ignoreError,
-      );
-    }
     await removeSupersededForms();
     isLoaded = true;
     publishState({loadStatus: 'loaded', unreadableCount});

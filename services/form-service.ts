@@ -27,7 +27,9 @@ export interface FormService {
     initialValues?: Partial<RecordFormValues>,
   ): RecordForm;
   createSurveyForm: typeof createSurveyForm;
-  /** The recovery copy, else the draft, else a form for editing the server's copy. */
+  /** False if a survey has or had `id`. The server refuses the id of a deleted one. */
+  isSurveyIdUnused(id: string): boolean;
+  /** The recovery copy, else the draft, else the server's copy. Null while they are loading. */
   openForm(id: string): EntryForm | null;
   saveRecoveryCopy(form: EntryForm): Promise<void>;
   /** Forgets the unsaved changes. A saved draft stays. */
@@ -75,8 +77,12 @@ export function createFormService(
       createRecordForm(projectId, settings.state.getValue(), initialValues),
     discardRecoveryCopy: async id =>
       accounts.getAccount().recovery.removeForm(id),
+    isSurveyIdUnused: id => accounts.getAccount().entries.getEntry(id) === null,
     saveDraft: form => storeEntry(form, saveDraft),
     openForm(id) {
+      if (accounts.state.getValue().loadStatus === 'loading') {
+        return null;
+      }
       const {entries, recovery} = accounts.getAccount();
       const entry = entries.getEntry(id);
       const storedForm =

@@ -1,9 +1,9 @@
 import {
+  clearPhotoFlags,
   discardDraft,
   queueDelete,
   queueMergedSave,
-  removeQueuedPhoto,
-  resetPhotoFailures,
+  removeFlaggedPhoto,
   returnToDraft,
   saveDraft,
 } from '../models/entry-actions';
@@ -53,7 +53,7 @@ export function createRecordService(
     deleteEntry: id => dropDraft(id, queueDelete),
     discardMyChanges: id => dropDraft(id, discardDraft),
     removeFlaggedPhoto: (id, photoId) =>
-      updateEntry(id, entry => removeQueuedPhoto(entry, photoId)),
+      updateEntry(id, entry => removeFlaggedPhoto(entry, photoId)),
     sendMyChanges: id =>
       updateEntry(id, entry =>
         queueMergedSave(entry, settings.state.getValue().language),
@@ -66,7 +66,7 @@ export function createRecordService(
     },
     async retryEntry(id) {
       const {entries, sync} = accounts.getAccount();
-      await entries.updateEntries([id], resetPhotoFailures);
+      await entries.updateEntries([id], clearPhotoFlags);
       sync?.retryNow(id);
     },
     async copyAsDraft(id) {

@@ -3,7 +3,7 @@ import {
   selectPendingRevealCardIds,
 } from '../../store/logbook-selectors';
 import {createErrorResponse} from '../support/fake-http';
-import {buildSurveyForm} from '../support/fixtures';
+import {buildSurveyForm, changeValues} from '../support/fixtures';
 import {flushPromises, startSignedInApp} from '../support/test-app';
 import type {TestApp} from '../support/test-app';
 
@@ -171,6 +171,23 @@ describe('withdrawing', () => {
 
     expect(app.serverLogbook.getRecords()).toEqual([]);
     expect(app.getItems()).toEqual([]);
+  });
+
+  test('a survey deleted before it was sent can be added again', async () => {
+    const form = buildSurveyForm();
+    await app.setOnline(false);
+    await app.services.forms.submitForm(form);
+    await app.services.records.deleteEntry(form.id);
+
+    await app.services.forms.submitForm(
+      changeValues(form, {durationMinutes: '90'}),
+    );
+    await flushPromises();
+    await app.setOnline(true);
+
+    expect(app.serverLogbook.getSurveys()).toMatchObject([
+      {id: form.id, durationMinutes: 90},
+    ]);
   });
 
   test('a survey is deleted through its own route', async () => {

@@ -1,3 +1,4 @@
+import type {RecordForm} from '../../models/form-types';
 import {selectUnfinishedForms} from '../../store/logbook-selectors';
 import {buildRecordForm, changeValues} from '../support/fixtures';
 import {flushPromises, startSignedInApp} from '../support/test-app';
@@ -155,4 +156,31 @@ describe('a Browser', () => {
     expect(app.getItem(form.id)?.badge).toBe('submitted');
     expect(selectUnfinishedForms(app.state)).toEqual([]);
   });
+});
+
+describe('a form that was open when the session expired', () => {
+  let form: RecordForm;
+
+  beforeEach(async () => {
+    const initialForm = buildRecordForm({notes: 'Before expiry'});
+    await app.services.forms.saveRecoveryCopy(initialForm);
+    app.server.accessTokens.clear();
+    app.server.refreshTokens.clear();
+    await app.synchronize();
+    form = await app.takePhotos(
+      changeValues(initialForm, {notes: 'After expiry'}),
+      1,
+    );
+  });
+
+  test.each(['submitForm', 'saveRecoveryCopy'] as const)(
+    'keeps the values given to %s after the next sign-in',
+    async methodName => {
+      await app.services.forms[methodName](form);
+
+      await app.signIn();
+
+      expect(app.openRecordForm(form.id)).toEqual(form);
+    },
+  );
 });

@@ -100,6 +100,18 @@ test('a flagged photo can be retried', async () => {
   expect(app.serverLogbook.getRecords()[0]?.photoIds).toHaveLength(2);
 });
 
+test('manual retries count toward the five failures', async () => {
+  app.network.failRequests('POST /photos', 'server_error');
+  const {id} = await app.submitRecord({}, 1);
+
+  for (let retryCount = 0; retryCount < 4; retryCount += 1) {
+    await app.services.records.retryEntry(id);
+    await flushPromises();
+  }
+
+  expect(getFlags(id)).toEqual([true]);
+});
+
 test('removing a flagged photo sends the record without it', async () => {
   const {id, photoId} = await submitWithFlaggedPhoto();
 
@@ -161,6 +173,31 @@ test('uploads again only the photo that the server reports missing', async () =>
 
   expect(app.network.getRequests('POST /photos')).toHaveLength(3);
   expect(app.getItem(id)?.badge).toBe('submitted');
+});
+
+describe('a sent record whose photo the server reports missing', () => {
+  let id: string;
+  let photoId: string;
+
+  beforeEach(async () => {
+    app.network.failRequests('POST /records', 'timeout');
+    const form = await app.submitRecord({}, 1);
+    [id, photoId] = [form.id, form.values.photos[0]!.id];
+    app.serverLogbook.purgeUnclaimedPhotos();
+    app.network.failRequests('POST /photos', 'server_error');
+    await jest.advanceTimersByTimeAsync(10 * HOUR_MS);
+  });
+
+  test('cannot return to draft, because its first request was never answered', async () => {
+    expect(await app.services.records.returnToDraft(id)).toBe(false);
+  });
+
+  test('can be sent without that photo once it is flagged', async () => {
+    await app.services.records.removeFlaggedPhoto(id, photoId);
+    await flushPromises();
+
+    expect(app.serverLogbook.getRecords()).toMatchObject([{photoIds: []}]);
+  });
 });
 
 test('waits while six buffered photos drain at 200 kbit/s', async () => {

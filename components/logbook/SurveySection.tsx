@@ -50,12 +50,12 @@ export function SurveySection({
           onPress={searchActions.addSpecies}
         />
       )}
-      {searchActions?.hasSurvey === false && (
+      {searchActions?.canAddSurvey && (
         <Button
           variant="tonal"
           icon={Footprints}
           label={t('recordForm.result.addSurvey')}
-          onPress={searchActions.openSurvey}
+          onPress={searchActions.addSurvey}
         />
       )}
     </Section>

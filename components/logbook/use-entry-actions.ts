@@ -30,7 +30,7 @@ export interface EntryActionProps {
 export function useEntryActions(item: LogbookItem): EntryActions {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {account, records} = useServices();
+  const {records} = useServices();
   const runAction = useStorageAction();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
@@ -61,15 +61,6 @@ export function useEntryActions(item: LogbookItem): EntryActions {
     if (await confirmAction(isRecord ? 'deleteRecord' : 'deleteSurvey')) {
       await records.deleteEntry(id);
       navigation.goBack();
-    }
-  }
-
-  // `records.retryEntry` resets the failure counts, so a failing photo would never be flagged.
-  async function retryEntry(): Promise<void> {
-    if (item.needsAttention) {
-      await records.retryEntry(id);
-    } else {
-      void account.synchronize();
     }
   }
 
@@ -106,7 +97,7 @@ export function useEntryActions(item: LogbookItem): EntryActions {
   return {
     editEntry: () => runAction(editEntry),
     deleteEntry: () => runAction(deleteEntry),
-    retryEntry: () => runAction(retryEntry),
+    retryEntry: () => runAction(() => records.retryEntry(id)),
     returnToDraft: () => runAction(returnToDraft),
     copyAsDraft: () => runAction(copyAsDraft),
     sendMyChanges: () => runAction(() => records.sendMyChanges(id)),

@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
+import {useSyncExternalStore} from 'react';
 
 import {createUserLocation} from '../../models/location';
 import type {LogbookItem} from '../../models/logbook-item';
-import {useAppSelector} from '../../store/hooks';
-import {selectLogbookItem} from '../../store/logbook-selectors';
+import {useServices} from '../../store/hooks';
 
 export interface SearchActions {
-  hasSurvey: boolean;
+  canAddSurvey: boolean;
   /** Opens an egg case form with the time, position and survey id of the item. */
   addSpecies(): void;
-  /** Opens the survey, or a form for it if there is none yet. */
-  openSurvey(): void;
+  addSurvey(): void;
 }
 
 function getSurveyId(item: LogbookItem): string | null {
@@ -24,9 +23,10 @@ function getSurveyId(item: LogbookItem): string | null {
 export function useSearchActions(item: LogbookItem): SearchActions | null {
   const navigation = useNavigation();
   const surveyId = getSurveyId(item);
-  const hasSurvey = useAppSelector(
-    state =>
-      surveyId !== null && selectLogbookItem(state, surveyId) !== undefined,
+  const {account, forms} = useServices();
+  const canAddSurvey = useSyncExternalStore(
+    account.subscribeToLogbook,
+    () => surveyId !== null && forms.isSurveyIdUnused(surveyId),
   );
   const {observedAt, lat, lng, accuracyM} = item;
   if (surveyId === null || lat === null || lng === null) {
@@ -37,15 +37,13 @@ export function useSearchActions(item: LogbookItem): SearchActions | null {
     location: createUserLocation({lat, lng}, accuracyM),
   };
   return {
-    hasSurvey,
+    canAddSurvey,
     addSpecies: () =>
       navigation.navigate('RecordForm', {
         projectId: 'eggcase',
         initialValues: {...initialValues, surveyId},
       }),
-    openSurvey: () =>
-      hasSurvey
-        ? navigation.navigate('SurveyDetail', {entryId: surveyId})
-        : navigation.navigate('SurveyForm', {initialValues, surveyId}),
+    addSurvey: () =>
+      navigation.navigate('SurveyForm', {initialValues, surveyId}),
   };
 }

@@ -22,9 +22,10 @@ export async function adoptBrowserDrafts(
     browserEntries.loadEntries(),
     browserRecovery.loadForms(),
   ]);
-  for (const draft of browserEntries
-    .getEntries()
-    .flatMap(entry => entry.draft ?? [])) {
+  const drafts = browserEntries.getEntries().flatMap(({draft}) => draft ?? []);
+  for (const draft of drafts) {
+    // A form that was open when its session expired left an older copy in the account.
+    await recovery.removeForm(draft.id);
     await entries.updateEntries([draft.id], entry =>
       isFormSuperseded(draft, entry) ? entry : saveDraft(entry, draft),
     );

@@ -16,7 +16,7 @@ export interface RecoveryRepository {
   getForms(): EntryForm[];
   loadForms(): Promise<void>;
   saveForm(form: EntryForm): Promise<void>;
-  /** Saves `form` unless the same form has already been saved or removed here. */
+  /** Saves `form` unless its id has already been loaded, saved or removed here. */
   adoptForm(form: EntryForm): Promise<void>;
   removeForm(id: string): Promise<void>;
 }

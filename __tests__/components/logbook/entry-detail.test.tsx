@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import type {FindRecord} from '../../../models/api-types';
 import {buildRecordForm, buildSurveyForm} from '../../support/fixtures';
@@ -129,4 +129,19 @@ describe('a survey with a find', () => {
     expect(app.serverLogbook.getSurveys()).toEqual([]);
     expect(getRowTitles()).toHaveLength(2);
   });
+
+  test.each([true, false])(
+    'is not offered again after its deletion while isOnline is %s',
+    async isOnline => {
+      await openEntry(app);
+      await act(() => app.setOnline(isOnline));
+      await pressButton(/Beach search/);
+
+      await pressButton('Delete');
+      await pressButton('Delete search');
+
+      expect(screen.getByText(/^Add another species/)).toBeVisible();
+      expect(screen.queryByText('Add how long you searched')).toBeNull();
+    },
+  );
 });

@@ -26,13 +26,13 @@ export function SearchButtons({
           label={t('recordForm.result.addSpecies')}
           onPress={actions.addSpecies}
         />
-        {!actions.hasSurvey && (
+        {actions.canAddSurvey && (
           <>
             <Divider />
             <LinkRow
               icon={Timer}
               label={t('recordForm.result.addSurvey')}
-              onPress={actions.openSurvey}
+              onPress={actions.addSurvey}
             />
           </>
         )}

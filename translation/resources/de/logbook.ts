@@ -158,7 +158,8 @@ export const logbook = {
     },
     deleteSurvey: {
       title: 'Diese Suche löschen?',
-      message: 'Die dabei erfassten Funde bleiben in deinem Logbuch.',
+      message:
+        'Die dabei erfassten Funde bleiben in deinem Logbuch. Eine bereits gesendete Suche kannst du nicht durch eine neue ersetzen.',
       confirm: 'Suche löschen',
     },
     editVerified: {

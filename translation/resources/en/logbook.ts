@@ -149,7 +149,8 @@ export const logbook = {
     },
     deleteSurvey: {
       title: 'Delete this search?',
-      message: 'Any finds you recorded on it stay in your logbook.',
+      message:
+        'Any finds you recorded on it stay in your logbook. Once a search has been sent, you can’t add another in its place.',
       confirm: 'Delete search',
     },
     editVerified: {

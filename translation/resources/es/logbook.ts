@@ -158,7 +158,8 @@ export const logbook = {
     },
     deleteSurvey: {
       title: '¿Eliminar esta búsqueda?',
-      message: 'Los hallazgos que registraste en ella siguen en tu cuaderno.',
+      message:
+        'Los hallazgos que registraste en ella siguen en tu cuaderno. Si la búsqueda ya se envió, no podrás añadir otra en su lugar.',
       confirm: 'Eliminar búsqueda',
     },
     editVerified: {

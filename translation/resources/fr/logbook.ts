@@ -161,7 +161,7 @@ export const logbook = {
     deleteSurvey: {
       title: 'Supprimer cette prospection ?',
       message:
-        'Les observations faites à cette occasion restent dans votre carnet.',
+        'Les observations faites à cette occasion restent dans votre carnet. Une prospection déjà envoyée ne peut pas être remplacée par une autre.',
       confirm: 'Supprimer la prospection',
     },
     editVerified: {

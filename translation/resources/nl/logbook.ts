@@ -158,7 +158,8 @@ export const logbook = {
     },
     deleteSurvey: {
       title: 'Deze zoektocht verwijderen?',
-      message: 'De vondsten die je erbij hebt gemeld, blijven in je logboek.',
+      message:
+        'De vondsten die je erbij hebt gemeld, blijven in je logboek. Een zoektocht die al is verzonden, kun je niet door een nieuwe vervangen.',
       confirm: 'Zoektocht verwijderen',
     },
     editVerified: {

@@ -155,7 +155,8 @@ export const logbook = {
     },
     deleteSurvey: {
       title: 'Eliminar esta busca?',
-      message: 'Os achados que registaste nela ficam no teu diário.',
+      message:
+        'Os achados que registaste nela ficam no teu diário. Se a busca já foi enviada, não podes adicionar outra no seu lugar.',
       confirm: 'Eliminar busca',
     },
     editVerified: {
