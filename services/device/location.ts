@@ -10,6 +10,8 @@ import type {LocationAdapter, LocationErrorCode} from '../adapters';
 import {requestLocationPermission} from './permissions';
 
 const PERMISSION_DENIED_CODE = 1;
+/** Android starts GPS after an asynchronous check. A stop before then leaves it on for good. */
+const START_TIMEOUT_MS = 5000;
 
 const WATCH_OPTIONS: GeoWatchOptions = {
   accuracy: {android: 'high', ios: 'best'},
@@ -30,11 +32,11 @@ interface Watcher {
 export function createLocationAdapter(): LocationAdapter {
   const watchers = new Set<Watcher>();
   let watchId: number | null = null;
-  let hasWatchFailed = false;
+  let watchStatus: 'starting' | 'active' | 'failed' = 'starting';
   let pendingPermission: Promise<boolean> | null = null;
 
   function publishFix({coords, timestamp}: GeoPosition): void {
-    hasWatchFailed = false;
+    watchStatus = 'active';
     // Core Location marks invalid coordinates with a negative accuracy.
     if (coords.accuracy < 0) {
       return;
@@ -49,7 +51,7 @@ export function createLocationAdapter(): LocationAdapter {
   }
 
   function publishError(error: GeoError): void {
-    hasWatchFailed = true;
+    watchStatus = 'failed';
     const code =
       error.code === PERMISSION_DENIED_CODE
         ? 'permission_denied'
@@ -62,7 +64,13 @@ export function createLocationAdapter(): LocationAdapter {
       Geolocation.clearWatch(watchId);
     }
     watchId = null;
-    hasWatchFailed = false;
+    watchStatus = 'starting';
+  }
+
+  function stopUnusedWatch(): void {
+    if (watchers.size === 0) {
+      stopWatch();
+    }
   }
 
   return {
@@ -78,7 +86,7 @@ export function createLocationAdapter(): LocationAdapter {
       watchers.add(watcher);
       // The library shares one native watch and never restarts it, so a watcher
       // that joined a failed watch would receive neither a fix nor an error.
-      if (hasWatchFailed) {
+      if (watchStatus === 'failed') {
         stopWatch();
       }
       watchId ??= Geolocation.watchPosition(
@@ -88,8 +96,10 @@ export function createLocationAdapter(): LocationAdapter {
       );
       return () => {
         watchers.delete(watcher);
-        if (watchers.size === 0) {
-          stopWatch();
+        if (watchStatus === 'starting') {
+          setTimeout(stopUnusedWatch, START_TIMEOUT_MS);
+        } else {
+          stopUnusedWatch();
         }
       };
     },

@@ -17,6 +17,8 @@ jest.mock('react-native-geolocation-service', () => {
   return jest.requireActual('react-native-geolocation-service');
 });
 
+jest.useFakeTimers();
+
 const {startObserving, stopObserving} = NativeModules.RNFusedLocation;
 const requestMultipleMock = requestMultiple as jest.Mock;
 const subscriptions: (() => void)[] = [];
@@ -38,6 +40,7 @@ function emitFix(accuracy: number) {
 
 afterEach(() => {
   subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+  jest.runAllTimers();
   jest.clearAllMocks();
 });
 
@@ -75,10 +78,26 @@ test.each([
 
 test('stops GPS only when the last watcher leaves', () => {
   const [first, second] = [addWatcher(), addWatcher()];
+  emitFix(15);
   first.unsubscribe();
   expect(stopObserving).not.toHaveBeenCalled();
   second.unsubscribe();
   expect(stopObserving).toHaveBeenCalledTimes(1);
+});
+
+test('delays stopping a watch that Android may still be starting', () => {
+  addWatcher().unsubscribe();
+  expect(stopObserving).not.toHaveBeenCalled();
+  jest.runAllTimers();
+  expect(stopObserving).toHaveBeenCalledTimes(1);
+});
+
+test('a new watcher takes over a watch whose stop is delayed', () => {
+  addWatcher().unsubscribe();
+  addWatcher();
+  jest.runAllTimers();
+  expect(startObserving).toHaveBeenCalledTimes(1);
+  expect(stopObserving).not.toHaveBeenCalled();
 });
 
 test('a new watcher restarts a failed watch', () => {
