@@ -1,18 +1,10 @@
 use serde_json::json;
 
 use super::{run_mail_jobs, start_review_with_smtp};
-use crate::verification::Review;
 
 #[tokio::test]
 async fn species_change_mail_names_both_species() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     let record = recorder
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -48,7 +40,7 @@ async fn species_change_mail_names_both_species() {
 
 #[tokio::test]
 async fn common_reason_is_mailed_in_the_recorders_language() {
-    let (Review { app, verifier, .. }, smtp) = &start_review_with_smtp().await;
+    let (app, _, verifier, smtp) = &start_review_with_smtp().await;
     let expected_lines = [
         ("en", "Reason: The position looks wrong."),
         ("fr", "Motif\u{a0}: La position semble incorrecte."),
@@ -86,14 +78,7 @@ async fn common_reason_is_mailed_in_the_recorders_language() {
 
 #[tokio::test]
 async fn typed_reason_stays_plain_text() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     let reason = "<b>Kelp</b>\r\n.\r\nBcc: other@example.org";
 
     verifier

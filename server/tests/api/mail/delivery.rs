@@ -1,18 +1,10 @@
 use serde_json::json;
 
 use super::{run_mail_jobs, skip_mail_delay, start_review_with_smtp};
-use crate::verification::Review;
 
 #[tokio::test]
 async fn mail_waits_ten_minutes_by_default() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        _,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, _) = &start_review_with_smtp().await;
 
     verifier
         .reject_record(&recorder.create_record(json!({})).await, "Seaweed")
@@ -25,14 +17,7 @@ async fn mail_waits_ten_minutes_by_default() {
 
 #[tokio::test]
 async fn undo_cancels_the_mail_of_that_decision_only() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     let rejected = verifier
         .reject_record(&recorder.create_record(json!({})).await, "Mistake")
         .await;
@@ -54,14 +39,7 @@ async fn undo_cancels_the_mail_of_that_decision_only() {
 
 #[tokio::test]
 async fn verification_and_refused_decisions_enqueue_no_mail() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        _,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, _) = &start_review_with_smtp().await;
     let record = recorder.create_record(json!({})).await;
 
     verifier.verify_record(&record).await;
@@ -75,14 +53,7 @@ async fn verification_and_refused_decisions_enqueue_no_mail() {
 
 #[tokio::test]
 async fn removing_the_contact_address_cancels_the_mail() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     verifier
         .reject_record(&recorder.create_record(json!({})).await, "Seaweed")
         .await;
@@ -98,14 +69,7 @@ async fn removing_the_contact_address_cancels_the_mail() {
 
 #[tokio::test]
 async fn mail_is_sent_once_after_an_smtp_outage() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     smtp.set_failing(true);
     verifier
         .reject_record(&recorder.create_record(json!({})).await, "Seaweed")
@@ -127,14 +91,7 @@ async fn mail_is_sent_once_after_an_smtp_outage() {
 
 #[tokio::test]
 async fn repeated_job_does_not_send_again() {
-    let (
-        Review {
-            app,
-            recorder,
-            verifier,
-        },
-        smtp,
-    ) = &start_review_with_smtp().await;
+    let (app, recorder, verifier, smtp) = &start_review_with_smtp().await;
     verifier
         .reject_record(&recorder.create_record(json!({})).await, "Seaweed")
         .await;

@@ -6,15 +6,14 @@ use std::sync::Arc;
 
 use smtp_server::SmtpServer;
 
-use crate::support::{TestApp, wait_until};
-use crate::verification::{Review, start_review};
+use crate::support::{TestApp, TestUser, wait_until};
+use crate::verification::start_review_with;
 
-async fn start_review_with_smtp() -> (Review, Arc<SmtpServer>) {
+/// Returns the app, a recorder, a verifier and the app's mail server.
+async fn start_review_with_smtp() -> (TestApp, TestUser, TestUser, Arc<SmtpServer>) {
     let smtp = SmtpServer::start().await;
-    (
-        start_review(&[&format!("--smtp-url={}", smtp.url)]).await,
-        smtp,
-    )
+    let (app, recorder, verifier) = start_review_with(&[&format!("--smtp-url={}", smtp.url)]).await;
+    (app, recorder, verifier, smtp)
 }
 
 async fn skip_mail_delay(app: &TestApp) {

@@ -2,15 +2,11 @@ use serde_json::json;
 
 use super::list_report_ids;
 use crate::support::get_id;
-use crate::verification::{Review, start_review};
+use crate::verification::start_review;
 
 #[tokio::test]
 async fn queue_shows_one_reason_per_reporter() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let (first, second) = (app.sign_in().await, app.sign_in().await);
 
@@ -27,9 +23,7 @@ async fn queue_shows_one_reason_per_reporter() {
 
 #[tokio::test]
 async fn unknown_reason_is_refused() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     let response = verifier.report_abuse(&record, "boring").await;
@@ -39,11 +33,7 @@ async fn unknown_reason_is_refused() {
 
 #[tokio::test]
 async fn reported_record_stays_in_the_queue_from_verification_until_dismissal() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     verifier
         .report_abuse(&record, "spam")
@@ -63,9 +53,7 @@ async fn reported_record_stays_in_the_queue_from_verification_until_dismissal() 
 
 #[tokio::test]
 async fn edit_during_review_refuses_a_dismissal() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     verifier
         .report_abuse(&record, "spam")
@@ -83,11 +71,7 @@ async fn edit_during_review_refuses_a_dismissal() {
 
 #[tokio::test]
 async fn abuse_report_outlives_the_reporters_account() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let reporter = app.sign_in().await;
     reporter

@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::list_report_ids;
 use crate::support::{TestResponse, TestUser, get_id};
-use crate::verification::{Review, start_review};
+use crate::verification::start_review;
 
 async fn block_alias(viewer: &TestUser, record: &Value) -> TestResponse {
     viewer
@@ -26,7 +26,7 @@ async fn list_blocks(viewer: &TestUser) -> Value {
 
 #[tokio::test]
 async fn hidden_report_disappears_for_the_caller_until_shown_again() {
-    let Review { app, recorder, .. } = &start_review(&[]).await;
+    let (app, recorder, _) = &start_review().await;
     let viewer = app.sign_in().await;
     let record = recorder.create_record(json!({})).await;
 
@@ -42,7 +42,7 @@ async fn hidden_report_disappears_for_the_caller_until_shown_again() {
 
 #[tokio::test]
 async fn blocked_alias_disappears_until_its_blocker_unblocks_it() {
-    let Review { app, recorder, .. } = &start_review(&[]).await;
+    let (app, recorder, _) = &start_review().await;
     let viewer = app.sign_in().await;
     let record = recorder.create_record(json!({})).await;
     recorder.create_record(json!({})).await;
@@ -61,7 +61,7 @@ async fn blocked_alias_disappears_until_its_blocker_unblocks_it() {
 
 #[tokio::test]
 async fn block_list_discloses_neither_a_user_id_nor_a_later_alias() {
-    let Review { app, recorder, .. } = &start_review(&[]).await;
+    let (app, recorder, _) = &start_review().await;
     let viewer = app.sign_in().await;
     block_alias(&viewer, &recorder.create_record(json!({})).await)
         .await
@@ -79,7 +79,7 @@ async fn block_list_discloses_neither_a_user_id_nor_a_later_alias() {
 
 #[tokio::test]
 async fn anonymous_report_cannot_be_blocked() {
-    let Review { app, recorder, .. } = &start_review(&[]).await;
+    let (app, recorder, _) = &start_review().await;
     let viewer = app.sign_in().await;
     recorder
         .put_profile(json!({"showAlias": false}))
@@ -94,7 +94,7 @@ async fn anonymous_report_cannot_be_blocked() {
 
 #[tokio::test]
 async fn own_alias_cannot_be_blocked() {
-    let Review { recorder, .. } = &start_review(&[]).await;
+    let (_, recorder, _) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     block_alias(recorder, &record)
@@ -104,11 +104,7 @@ async fn own_alias_cannot_be_blocked() {
 
 #[tokio::test]
 async fn record_that_is_not_public_is_answered_like_an_unknown_id() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let viewer = app.sign_in().await;
     let count_only = recorder
         .create_record(json!({"projectId": "angling"}))
@@ -139,11 +135,7 @@ async fn record_that_is_not_public_is_answered_like_an_unknown_id() {
 
 #[tokio::test]
 async fn hidden_report_count_treats_an_obscured_record_like_a_deleted_one() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let viewer = app.sign_in().await;
     let record = recorder
         .create_record(json!({"projectId": "sighting"}))

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 
 use super::list_report_ids;
 use crate::support::{TestResponse, TestUser, get_id};
-use crate::verification::{Review, start_review};
+use crate::verification::start_review;
 
 async fn list_restrictions(verifier: &TestUser) -> Value {
     verifier
@@ -20,11 +20,7 @@ async fn delete_restriction(verifier: &TestUser, restriction: &Value) -> TestRes
 
 #[tokio::test]
 async fn removal_hides_the_record_and_its_photo_even_after_an_edit() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let (record, photo_path) = recorder.create_record_with_photo(json!({})).await;
 
     verifier
@@ -44,11 +40,7 @@ async fn removal_hides_the_record_and_its_photo_even_after_an_edit() {
 
 #[tokio::test]
 async fn reversing_a_removal_restores_the_record_and_its_abuse_reports() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = verifier
         .verify_record(&recorder.create_record(json!({})).await)
         .await;
@@ -75,11 +67,7 @@ async fn reversing_a_removal_restores_the_record_and_its_abuse_reports() {
 
 #[tokio::test]
 async fn suspension_hides_earlier_and_later_records() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     verifier
@@ -97,11 +85,7 @@ async fn suspension_hides_earlier_and_later_records() {
 
 #[tokio::test]
 async fn reversing_a_suspension_leaves_a_removal_in_force() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let removed = recorder.create_record(json!({})).await;
     let other = recorder.create_record(json!({})).await;
     for action in ["remove", "suspend-author"] {
@@ -122,11 +106,7 @@ async fn reversing_a_suspension_leaves_a_removal_in_force() {
 
 #[tokio::test]
 async fn repeated_requests_create_one_restriction_each() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     for action in ["remove", "remove", "suspend-author", "suspend-author"] {
@@ -141,7 +121,7 @@ async fn repeated_requests_create_one_restriction_each() {
 
 #[tokio::test]
 async fn verifier_cannot_reverse_restrictions_on_themselves() {
-    let Review { app, verifier, .. } = &start_review(&[]).await;
+    let (app, _, verifier) = &start_review().await;
     let author = app.sign_in_verifier().await;
     let record = author.create_record(json!({})).await;
 
@@ -159,11 +139,7 @@ async fn verifier_cannot_reverse_restrictions_on_themselves() {
 
 #[tokio::test]
 async fn records_of_a_suspended_user_stay_hidden_after_account_deletion() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     verifier
         .moderate_record(&record, "suspend-author")

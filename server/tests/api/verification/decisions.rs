@@ -1,12 +1,10 @@
 use serde_json::json;
 
-use super::{Review, start_review};
+use super::start_review;
 
 #[tokio::test]
 async fn verification_reaches_the_recorders_change_feed() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let cursor = recorder.get_changes().await["nextCursor"].take();
 
@@ -20,9 +18,7 @@ async fn verification_reaches_the_recorders_change_feed() {
 
 #[tokio::test]
 async fn rejection_stores_its_trimmed_reason_and_keeps_the_card() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     let rejected = verifier.reject_record(&record, " Whelk eggs\n").await;
@@ -36,9 +32,7 @@ async fn rejection_stores_its_trimmed_reason_and_keeps_the_card() {
 
 #[tokio::test]
 async fn reason_must_have_1_to_200_characters() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
 
     for (reason, code) in [
@@ -55,7 +49,7 @@ async fn reason_must_have_1_to_200_characters() {
 
 #[tokio::test]
 async fn verifier_cannot_decide_their_own_record() {
-    let Review { verifier, .. } = &start_review(&[]).await;
+    let (_, _, verifier) = &start_review().await;
     let record = verifier.create_record(json!({})).await;
 
     for action in ["verify", "reject", "species", "undo"] {
@@ -69,11 +63,7 @@ async fn verifier_cannot_decide_their_own_record() {
 
 #[tokio::test]
 async fn concurrent_decisions_have_one_winner() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let other_verifier = app.sign_in_verifier().await;
     let record = recorder.create_record(json!({})).await;
 
@@ -94,9 +84,7 @@ async fn concurrent_decisions_have_one_winner() {
 
 #[tokio::test]
 async fn edit_during_review_refuses_the_decision() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     recorder
         .edit_record(&record, json!({"count": 9}))
@@ -112,9 +100,7 @@ async fn edit_during_review_refuses_the_decision() {
 
 #[tokio::test]
 async fn rejected_record_accepts_no_further_decision() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let rejected = verifier.reject_record(&record, "Seaweed").await;
 
@@ -129,11 +115,7 @@ async fn rejected_record_accepts_no_further_decision() {
 
 #[tokio::test]
 async fn batch_verifies_current_records_and_skips_the_others() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let edited = recorder.create_record(json!({})).await;
     let deleted = recorder.create_record(json!({})).await;
     let own = verifier.create_record(json!({})).await;
@@ -160,7 +142,7 @@ async fn batch_verifies_current_records_and_skips_the_others() {
 
 #[tokio::test]
 async fn batch_is_limited_to_200_records() {
-    let Review { verifier, .. } = &start_review(&[]).await;
+    let (_, _, verifier) = &start_review().await;
     let body = json!({"records": vec![json!({"id": verifier.id, "version": 1}); 201]});
 
     let response = verifier.post("/verification/verify", &body).await;

@@ -8,23 +8,18 @@ use uuid::Uuid;
 
 use crate::support::{TestApp, TestResponse, TestUser, get_id, merge};
 
-pub struct Review {
-    pub app: TestApp,
-    pub recorder: TestUser,
-    pub verifier: TestUser,
+/// Returns the app, a recorder and a verifier.
+pub async fn start_review() -> (TestApp, TestUser, TestUser) {
+    start_review_with(&[]).await
 }
 
 /// The recorder has a public alias and a contact address.
-pub async fn start_review(serve_options: &[&str]) -> Review {
+pub async fn start_review_with(serve_options: &[&str]) -> (TestApp, TestUser, TestUser) {
     let app = TestApp::start_with(serve_options).await;
     let (recorder, verifier) = (app.sign_in().await, app.sign_in_verifier().await);
     let profile = json!({"alias": "Jo", "showAlias": true, "contactEmail": "jo@example.org"});
     recorder.put_profile(profile).await.assert_status(200);
-    Review {
-        app,
-        recorder,
-        verifier,
-    }
+    (app, recorder, verifier)
 }
 
 impl TestUser {

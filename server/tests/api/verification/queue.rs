@@ -1,12 +1,12 @@
 use reqwest::Method;
 use serde_json::json;
 
-use super::{Review, start_review};
+use super::start_review;
 use crate::support::{OPENAPI_DOCUMENT, get_id};
 
 #[tokio::test]
 async fn every_staff_route_requires_the_verifier_role() {
-    let Review { app, recorder, .. } = &start_review(&[]).await;
+    let (app, recorder, _) = &start_review().await;
     let record = app.sign_in().await.create_record(json!({})).await;
     let paths = OPENAPI_DOCUMENT["paths"].as_object().unwrap();
     let staff_paths: Vec<_> = paths
@@ -32,9 +32,7 @@ async fn every_staff_route_requires_the_verifier_role() {
 
 #[tokio::test]
 async fn queue_lists_submitted_records_oldest_first() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let first = recorder.create_record(json!({})).await;
     verifier
         .verify_record(&recorder.create_record(json!({})).await)
@@ -54,9 +52,7 @@ async fn queue_lists_submitted_records_oldest_first() {
 
 #[tokio::test]
 async fn queue_shows_the_exact_position_and_the_contact_address() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({"lat": 50.123456})).await;
 
     let queued = &verifier.get_queue("").await["records"][0];
@@ -72,9 +68,7 @@ async fn queue_shows_the_exact_position_and_the_contact_address() {
 
 #[tokio::test]
 async fn queue_filters_by_project_and_species() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let ray_id = get_id(
         &recorder
             .create_record(json!({"speciesId": "spotted-ray"}))
@@ -105,9 +99,7 @@ async fn queue_filters_by_project_and_species() {
 
 #[tokio::test]
 async fn queue_and_counts_leave_out_the_verifiers_own_records() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     verifier
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -127,9 +119,7 @@ async fn queue_and_counts_leave_out_the_verifiers_own_records() {
 
 #[tokio::test]
 async fn record_of_a_deleted_account_can_still_be_verified() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     recorder.create_record(json!({})).await;
     recorder
         .delete("/me?keepRecords=true")
@@ -144,9 +134,7 @@ async fn record_of_a_deleted_account_can_still_be_verified() {
 
 #[tokio::test]
 async fn pages_list_reported_records_and_then_the_others_once_each() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let mut records = Vec::new();
     for _ in 0..5 {
         records.push(recorder.create_record(json!({})).await);
@@ -182,7 +170,7 @@ async fn pages_list_reported_records_and_then_the_others_once_each() {
 
 #[tokio::test]
 async fn invalid_query_parameters_are_named() {
-    let Review { verifier, .. } = &start_review(&[]).await;
+    let (_, _, verifier) = &start_review().await;
     let negative_cursor = format!("cursor=false_-8000000000000000000_{}", verifier.id);
 
     for (query, field, code) in [

@@ -1,14 +1,12 @@
 use serde_json::json;
 
-use super::{Review, start_review};
+use super::start_review;
 
 const AREA: &str = "lat=50.35&lng=-5.15&radiusKm=25";
 
 #[tokio::test]
 async fn species_change_keeps_the_state_and_the_original_identification() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -26,9 +24,7 @@ async fn species_change_keeps_the_state_and_the_original_identification() {
 
 #[tokio::test]
 async fn change_to_the_same_species_has_no_effect() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -41,9 +37,7 @@ async fn change_to_the_same_species_has_no_effect() {
 
 #[tokio::test]
 async fn species_must_be_stated_and_belong_to_the_project() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -59,11 +53,7 @@ async fn species_must_be_stated_and_belong_to_the_project() {
 
 #[tokio::test]
 async fn species_change_does_not_remove_obscuring() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let fields = json!({"projectId": "sighting", "speciesId": "angelshark"});
     let (record, photo_path) = recorder.create_record_with_photo(fields).await;
 
@@ -85,9 +75,7 @@ async fn species_change_does_not_remove_obscuring() {
 
 #[tokio::test]
 async fn change_to_a_sensitive_species_obscures_the_record_even_after_an_undo() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder
         .create_record(json!({"projectId": "sighting"}))
         .await;

@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use super::{Review, start_review};
+use super::start_review;
 use crate::support::{TestUser, get_id};
 
 async fn list_decisions(verifier: &TestUser, query: &str) -> Value {
@@ -12,9 +12,7 @@ async fn list_decisions(verifier: &TestUser, query: &str) -> Value {
 
 #[tokio::test]
 async fn undo_returns_a_record_to_its_position_in_the_queue() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let first = recorder.create_record(json!({})).await;
     let second = recorder.create_record(json!({})).await;
     let rejected = verifier.reject_record(&first, "Seaweed").await;
@@ -32,9 +30,7 @@ async fn undo_returns_a_record_to_its_position_in_the_queue() {
 
 #[tokio::test]
 async fn decisions_are_undone_in_reverse_order() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder
         .create_record(json!({"speciesId": "spotted-ray"}))
         .await;
@@ -57,9 +53,7 @@ async fn decisions_are_undone_in_reverse_order() {
 
 #[tokio::test]
 async fn undo_never_overwrites_a_later_edit() {
-    let Review {
-        recorder, verifier, ..
-    } = &start_review(&[]).await;
+    let (_, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let changed = verifier
         .change_species(&record, Some("thornback-ray"))
@@ -81,11 +75,7 @@ async fn undo_never_overwrites_a_later_edit() {
 
 #[tokio::test]
 async fn recent_decisions_are_the_callers_own_newest_first() {
-    let Review {
-        app,
-        recorder,
-        verifier,
-    } = &start_review(&[]).await;
+    let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
     let changed = verifier
         .change_species(&record, Some("thornback-ray"))
