@@ -120,7 +120,7 @@ const DUTCH: MailTexts = MailTexts {
     date_label: "Datum:",
     date_separator: '-',
     species_label: "Gemeld als:",
-    unidentified: "Niet gedetermineerd",
+    unidentified: "Onbekende soort",
     footer: "Vragen? Beantwoord dit bericht. Wil je deze berichten niet meer krijgen, verwijder dan het e-mailadres uit je profiel in Strandline.",
     rejection: DecisionTexts {
         subject: "We konden je melding in Strandline niet goedkeuren",
@@ -141,7 +141,7 @@ const GERMAN: MailTexts = MailTexts {
     date_label: "Datum:",
     date_separator: '.',
     species_label: "Gemeldet als:",
-    unidentified: "Nicht bestimmt",
+    unidentified: "Unbestimmt",
     footer: "Fragen? Antworte einfach auf diese Nachricht. Wenn du solche Nachrichten nicht mehr möchtest, entferne die Kontakt-E-Mail aus deinem Profil in Strandline.",
     rejection: DecisionTexts {
         subject: "Wir konnten deine Strandline-Meldung nicht annehmen",
