@@ -134,10 +134,7 @@ pub struct Species {
     pub common_name: String,
     pub group: String,
     pub family: String,
-    pub max_length_cm: f64,
-    pub length_type: String,
     pub aphia_id: u32,
-    pub region_ids: Vec<String>,
     pub is_sensitive: bool,
 }
 

@@ -109,11 +109,11 @@ pub fn list_detail_measurements(occurrence: &Occurrence) -> impl Iterator<Item =
     })
 }
 
-/// The form asks for a wingspan or a length according to the species that the recorder chose, so
-/// a verifier's correction does not change what was estimated.
+/// The form asks for a wingspan if the recorder chose a ray or a skate, and otherwise for a length.
+/// A verifier's correction does not change what was estimated.
 fn get_size_kind(occurrence: &Occurrence) -> &'static MeasurementKind {
     match occurrence.original_species {
-        Some(species) if species.length_type == "disc_width" => &DISC_WIDTH,
+        Some(species) if matches!(species.group.as_str(), "ray" | "skate") => &DISC_WIDTH,
         _ => &TOTAL_LENGTH,
     }
 }

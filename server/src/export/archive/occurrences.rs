@@ -8,7 +8,7 @@ use super::table::{DWC, Table};
 use crate::catalog::{ProjectId, Species};
 use crate::export::format_optional;
 use crate::export::formula_escaping::escape_formulas;
-use crate::records::Details;
+use crate::records::{Details, SpeciesConfidence};
 
 /// The lowest WoRMS taxon that contains sharks, rays and chimaeras. Elasmobranchii lacks the last.
 const UNIDENTIFIED_TAXON: Taxon = Taxon {
@@ -35,7 +35,7 @@ pub struct Occurrence {
     /// Never published.
     pub original_species: Option<&'static Species>,
     pub is_species_changed: bool,
-    pub species_confidence: String,
+    pub species_confidence: SpeciesConfidence,
     pub count: i32,
     pub details: Details,
     /// Present only with the recorder's consent.
@@ -69,7 +69,7 @@ pub const OCCURRENCE_TABLE: Table<Occurrence> = Table {
             format_optional(row.species.map(|species| &species.common_name))
         }),
         (DWC, "identificationVerificationStatus", |_| "verified".into()),
-        (DWC, "identificationRemarks", Occurrence::format_identification_remarks),
+        (DWC, "identificationRemarks", |row| row.get_identification_remarks().into()),
         (DWC, "organismQuantity", |row| row.count.to_string()),
         (DWC, "organismQuantityType", |row| {
             if row.is_egg_case() { "egg cases" } else { "individuals" }.into()
@@ -111,13 +111,14 @@ impl Occurrence {
     }
 
     /// The recorder's confidence describes only the recorder's own identification.
-    fn format_identification_remarks(&self) -> String {
-        if self.is_species_changed {
-            "Identification changed by a verifier.".into()
-        } else if self.species.is_some() {
-            format!("Recorder's confidence: {}.", self.species_confidence)
-        } else {
-            String::new()
+    fn get_identification_remarks(&self) -> &'static str {
+        match self.species_confidence {
+            _ if self.is_species_changed => "Identification changed by a verifier.",
+            _ if self.species.is_none() => "",
+            SpeciesConfidence::Sure => "Recorder's confidence: sure.",
+            SpeciesConfidence::Probable => "Recorder's confidence: probable.",
+            // The form also sends this value when the question is unanswered.
+            SpeciesConfidence::Unsure => "Recorder's confidence: unsure or not stated.",
         }
     }
 

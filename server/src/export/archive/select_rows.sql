@@ -17,7 +17,7 @@ SELECT
     records.project_id AS "project_id!: ProjectId",
     records.species_id AS "species_id?",
     records.original_species_id AS "original_species_id?",
-    records.species_confidence::text AS "species_confidence!",
+    records.species_confidence AS "species_confidence!: SpeciesConfidence",
     records.count AS "count!",
     records.details AS "details!: Json<Details>",
     users.alias AS "alias?"
@@ -37,7 +37,7 @@ SELECT
     surveys.accuracy_m,
     surveys.duration_minutes,
     surveys.searcher_count,
-    true, NULL, 'eggcase', NULL, NULL, '', 0, '{}', NULL
+    true, NULL, 'eggcase', NULL, NULL, 'unsure', 0, '{}', NULL
 FROM surveys
 LEFT JOIN users ON users.id = surveys.user_id
 -- A lack of records proves nothing by itself: they may be deleted or still on the phone.

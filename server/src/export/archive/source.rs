@@ -12,7 +12,7 @@ use super::location::Location;
 use super::occurrences::Occurrence;
 use crate::catalog::{ProjectId, find_species};
 use crate::export::flatten_database_error;
-use crate::records::Details;
+use crate::records::{Details, SpeciesConfidence};
 
 /// A record with its survey's effort or, without `record_id`, a survey that found nothing.
 struct SourceRow {
@@ -28,7 +28,7 @@ struct SourceRow {
     project_id: ProjectId,
     species_id: Option<String>,
     original_species_id: Option<String>,
-    species_confidence: String,
+    species_confidence: SpeciesConfidence,
     count: i32,
     details: Json<Details>,
     alias: Option<String>,

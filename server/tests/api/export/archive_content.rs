@@ -139,6 +139,30 @@ async fn a_sighting_has_its_individuals_behaviour_and_length() {
 }
 
 #[tokio::test]
+async fn the_size_of_a_skate_is_a_disc_width() {
+    let overrides = json!({
+        "projectId": "sighting",
+        "speciesId": "thornback-ray",
+        "details": {"lengthCm": 60},
+    });
+
+    assert_eq!(
+        export_one_record(overrides).await.describe_measurements(),
+        ["estimated disc width: 60 cm"]
+    );
+}
+
+#[tokio::test]
+async fn the_default_confidence_is_not_published_as_the_recorders_answer() {
+    let overrides = json!({"speciesId": "spotted-ray", "speciesConfidence": "unsure"});
+
+    assert_eq!(
+        export_one_record(overrides).await.occurrences[0]["identificationRemarks"],
+        "Recorder's confidence: unsure or not stated."
+    );
+}
+
+#[tokio::test]
 async fn a_length_of_zero_is_not_a_measurement() {
     let overrides = json!({"projectId": "sighting", "details": {"lengthCm": 0}});
 
@@ -170,7 +194,7 @@ async fn a_corrected_record_has_the_verifiers_species_and_the_recorders_kind_of_
         "details": {"lengthCm": 60},
     });
     let record = create_verified_record(&app, &app.sign_in().await, overrides).await;
-    app.change_record(get_id(&record), "species_id = 'thornback-ray'")
+    app.change_record(get_id(&record), "species_id = 'nursehound'")
         .await;
 
     let archive = export_archive(&app).await;
@@ -178,7 +202,7 @@ async fn a_corrected_record_has_the_verifiers_species_and_the_recorders_kind_of_
     assert_cells(
         &archive.occurrences[0],
         &[
-            ("scientificName", "Raja clavata"),
+            ("scientificName", "Scyliorhinus stellaris"),
             (
                 "identificationRemarks",
                 "Identification changed by a verifier.",
