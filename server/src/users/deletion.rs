@@ -30,14 +30,17 @@ pub async fn delete_account(pool: &PgPool, user_id: Uuid, keep_records: bool) ->
     Ok(transaction.commit().await?)
 }
 
-/// A record keeps its `survey_id` only if the survey is this user's. Without that, it could join a
-/// survey of another deleted account, since both would have the owner NULL.
+/// A `survey_id` that names no survey of this user is replaced by its hash with `user_id`. The
+/// records of one search stay grouped, and cannot join a survey of another deleted account, which
+/// also has the owner NULL. `last_mutation_id` stays, because it identifies the undoable decisions.
 async fn anonymise_entries(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE records
-         SET user_id = NULL, notes = '', revision = 0, last_mutation_id = NULL,
-             version = version + 1,
-             survey_id = (SELECT id FROM surveys WHERE id = records.survey_id AND user_id = $1)
+         SET user_id = NULL, notes = '', revision = 0, version = version + 1,
+             survey_id = coalesce(
+                 (SELECT id FROM surveys WHERE id = records.survey_id AND user_id = $1),
+                 md5(user_id::text || survey_id::text)::uuid
+             )
          WHERE user_id = $1",
         user_id
     )

@@ -1,7 +1,7 @@
 use serde_json::json;
 use uuid::Uuid;
 
-use crate::support::{TestApp, TestUser};
+use crate::support::{TestApp, TestUser, get_id};
 
 /// Creates a profile, a survey, a record with a photo and an unclaimed photo. Returns the path of
 /// the record's photo.
@@ -100,7 +100,25 @@ async fn kept_record_loses_a_survey_id_that_belongs_to_another_user() {
 
     user.delete("/me").await.assert_status(204);
 
-    assert_eq!(app.count_rows("records WHERE survey_id IS NULL").await, 1);
+    let survey_members = "records JOIN surveys ON surveys.id = survey_id";
+    assert_eq!(app.count_rows(survey_members).await, 0);
+}
+
+#[tokio::test]
+async fn count_only_extends_to_the_kept_records_of_one_search() {
+    let app = TestApp::start().await;
+    let user = app.sign_in().await;
+    let member_fields = json!({"surveyId": Uuid::new_v4()});
+    let record = user.create_record(member_fields.clone()).await;
+    user.create_record(member_fields).await;
+    user.create_record(json!({"surveyId": Uuid::new_v4()}))
+        .await;
+    user.delete("/me").await.assert_status(204);
+
+    app.change_record(get_id(&record), "species_id = 'white-skate'")
+        .await;
+
+    assert_eq!(app.count_rows("records WHERE is_count_only").await, 2);
 }
 
 #[tokio::test]

@@ -74,6 +74,24 @@ async fn undo_never_overwrites_a_later_edit() {
 }
 
 #[tokio::test]
+async fn account_deletion_does_not_make_a_decision_before_an_edit_undoable() {
+    let (_, recorder, verifier) = &start_review().await;
+    let record = recorder.create_record(json!({})).await;
+    let changed = verifier.change_species(&record, Some("cuckoo-ray")).await;
+    recorder
+        .edit_record(&changed, json!({"speciesId": "blonde-ray"}))
+        .await
+        .assert_status(200);
+
+    recorder.delete("/me").await.assert_status(204);
+
+    assert_eq!(
+        list_decisions(verifier, "").await["decisions"][0]["canUndo"],
+        false
+    );
+}
+
+#[tokio::test]
 async fn recent_decisions_are_the_callers_own_newest_first() {
     let (app, recorder, verifier) = &start_review().await;
     let record = recorder.create_record(json!({})).await;
