@@ -16,7 +16,7 @@ use crate::config::ServeConfig;
 use crate::http::{self, middleware, rate_limit};
 use crate::jobs::{self, DeletePhotoFiles, SendDecisionMail};
 use crate::state::AppState;
-use crate::{database, events, photos, routes};
+use crate::{database, events, photos, records, routes};
 
 /// Runs the server until SIGINT or SIGTERM.
 pub async fn serve(config: ServeConfig) -> anyhow::Result<()> {
@@ -49,6 +49,9 @@ impl Application {
         let bind_address = config.bind_address;
         let state = Data::new(AppState::new(config, store).await?);
         database::run_migrations(&state.pool).await?;
+        records::obscure_sensitive_records(&state.config.database)
+            .await
+            .context("cannot apply the catalog's isSensitive values to stored records")?;
         let listener = TcpListener::bind(bind_address)
             .with_context(|| format!("cannot listen on BIND_ADDRESS {bind_address}"))?;
         Ok(Self {

@@ -134,6 +134,25 @@ async fn count_only_extends_to_earlier_and_later_records_of_the_survey() {
 }
 
 #[tokio::test]
+async fn startup_obscures_records_stored_before_their_species_became_sensitive() {
+    let app = TestApp::start().await;
+    let user = app.sign_in().await;
+    for setting in ["underwater", "stranded"] {
+        user.create_record(json!({"details": {"setting": setting}}))
+            .await;
+    }
+    app.execute_sql("UPDATE records SET species_id = 'white-skate'")
+        .await;
+
+    TestApp::start_on(app.database.clone(), &[]).await;
+
+    let changes = user.get_changes().await;
+    assert_eq!(changes["records"][0]["isCountOnly"], false);
+    assert_eq!(changes["records"][1]["details"]["setting"], "underwater");
+    assert_eq!(changes["records"][1]["isCountOnly"], true);
+}
+
+#[tokio::test]
 async fn suspended_user_can_record_but_the_record_is_not_visible() {
     let app = TestApp::start().await;
     let user = app.sign_in().await;
