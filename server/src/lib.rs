@@ -17,6 +17,7 @@ pub mod mail;
 pub mod moderation;
 pub mod observation;
 pub mod operator;
+pub mod paging;
 pub mod photos;
 pub mod query_parameters;
 pub mod records;

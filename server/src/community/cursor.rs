@@ -1,10 +1,9 @@
 use std::fmt::{self, Display, Formatter};
 use std::str::FromStr;
 
+use anyhow::{Context, ensure};
 use chrono::{Datelike, NaiveDate};
 use uuid::Uuid;
-
-use crate::validation::{FieldError, FieldErrorCode};
 
 /// Names the last report of a page by values that the page already shows. Its sequence number
 /// would disclose when it arrived, and how many unlisted records arrived around it.
@@ -21,21 +20,21 @@ impl Display for ReportCursor {
 }
 
 impl FromStr for ReportCursor {
-    type Err = FieldError;
+    type Err = anyhow::Error;
 
-    fn from_str(text: &str) -> Result<Self, FieldError> {
-        text.split_once('_')
-            .and_then(|(observed_date, report_id)| {
-                Some(Self {
-                    observed_date: observed_date.parse().ok()?,
-                    report_id: report_id.parse().ok()?,
-                })
-            })
-            // chrono parses negative years that PostgreSQL refuses.
-            .filter(|cursor| cursor.observed_date.year() > 0)
-            .ok_or_else(|| {
-                let requirement = "must be a nextCursor value";
-                FieldError::new("cursor", FieldErrorCode::Invalid, requirement)
-            })
+    fn from_str(text: &str) -> anyhow::Result<Self> {
+        let (date, report_id) = text
+            .split_once('_')
+            .context("the cursor must have two parts")?;
+        let observed_date: NaiveDate = date.parse()?;
+        // chrono parses negative years that PostgreSQL refuses.
+        ensure!(
+            observed_date.year() > 0,
+            "the year of {date} must be positive"
+        );
+        Ok(Self {
+            observed_date,
+            report_id: report_id.parse()?,
+        })
     }
 }

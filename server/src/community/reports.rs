@@ -12,30 +12,20 @@ use super::grid::{Position, find_nearest_cell, get_cell_position};
 use crate::auth::OptionalUser;
 use crate::catalog::ProjectId;
 use crate::error::ApiResult;
+use crate::paging::{Page, PageQuery};
 use crate::records::RecordState;
 use crate::state::AppState;
-use crate::validation::{
-    FieldError, FieldErrorCode, Validator, trim_optional_text, validate_page_size,
-};
-
-const DEFAULT_PAGE_SIZE: i64 = 50;
+use crate::validation::{FieldError, FieldErrorCode, Validator};
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
-struct PageQuery {
+struct PinQuery {
     /// With `pinLng`, selects the reports of one pin within the radius.
     #[param(nullable = false)]
     pin_lat: Option<f64>,
     #[param(nullable = false)]
     pin_lng: Option<f64>,
-    /// The maximum number of reports, from 1 to 200. Defaults to 50.
-    #[param(nullable = false)]
-    limit: Option<i64>,
-    /// The `nextCursor` of the previous page. If that page's last report is no longer listed,
-    /// other reports of its date can be repeated.
-    #[param(nullable = false)]
-    cursor: Option<String>,
 }
 
 /// Everything that is public about a record.
@@ -74,11 +64,12 @@ struct CommunityReportPage {
 
 /// List the public reports within a radius, by descending local date and order of arrival
 ///
-/// With a token, the reports that the caller hid or blocked are left out.
+/// With a token, the reports that the caller hid or blocked are left out. If the last report of
+/// the previous page is no longer listed, other reports of its date can be repeated.
 #[utoipa::path(
     tag = "community",
     security((), ("bearer" = [])),
-    params(AreaQuery, PageQuery),
+    params(AreaQuery, PinQuery, PageQuery),
     responses((status = 200, description = "One page of reports", body = CommunityReportPage))
 )]
 #[get("/community/reports")]
@@ -86,31 +77,31 @@ pub async fn list_community_reports(
     state: Data<AppState>,
     viewer: OptionalUser,
     area_query: Query<AreaQuery>,
+    pin_query: Query<PinQuery>,
     page_query: Query<PageQuery>,
 ) -> ApiResult<Json<CommunityReportPage>> {
     let mut filter = RecordFilter::new(area_query.into_inner(), &viewer)?;
-    if let Some(position) = validate_pin_position(&page_query)? {
+    if let Some(position) = validate_pin_position(&pin_query)? {
         filter.restrict_to_cell(find_nearest_cell(position));
     }
-    let page_size = validate_page_size(page_query.limit, DEFAULT_PAGE_SIZE)?;
-    let cursor = trim_optional_text(page_query.into_inner().cursor)
-        .map(|text| text.parse::<ReportCursor>())
-        .transpose()?;
+    let page = Page::<ReportCursor>::try_from(page_query.into_inner())?;
 
     let (mut reports, total_count) = tokio::try_join!(
-        load_reports(&state.pool, &filter, cursor, page_size + 1),
+        load_reports(&state.pool, &filter, &page),
         count_reports(&state.pool, &filter)
     )?;
-    let has_more = reports.len() as i64 > page_size;
-    reports.truncate(page_size as usize);
+    let next_cursor = page.truncate_rows(&mut reports, |report| ReportCursor {
+        observed_date: report.observed_date,
+        report_id: report.id,
+    });
     Ok(Json(CommunityReportPage {
-        next_cursor: reports.last().filter(|_| has_more).map(format_cursor),
         reports,
+        next_cursor,
         total_count,
     }))
 }
 
-fn validate_pin_position(query: &PageQuery) -> ApiResult<Option<Position>> {
+fn validate_pin_position(query: &PinQuery) -> ApiResult<Option<Position>> {
     let (missing_field, present_field) = match (query.pin_lat, query.pin_lng) {
         (None, None) => return Ok(None),
         (Some(lat), Some(lng)) => {
@@ -126,19 +117,10 @@ fn validate_pin_position(query: &PageQuery) -> ApiResult<Option<Position>> {
     Err(FieldError::new(missing_field, FieldErrorCode::Required, requirement).into())
 }
 
-fn format_cursor(report: &CommunityReport) -> String {
-    let cursor = ReportCursor {
-        observed_date: report.observed_date,
-        report_id: report.id,
-    };
-    cursor.to_string()
-}
-
 async fn load_reports(
     pool: &PgPool,
     filter: &RecordFilter,
-    cursor: Option<ReportCursor>,
-    limit: i64,
+    page: &Page<ReportCursor>,
 ) -> sqlx::Result<Vec<CommunityReport>> {
     let (first_cell_ids, last_cell_ids) = filter.get_range_bounds();
     sqlx::query_file!(
@@ -148,9 +130,9 @@ async fn load_reports(
         filter.project_id as _,
         filter.species_id,
         filter.viewer_id,
-        cursor.map(|cursor| cursor.observed_date),
-        cursor.map(|cursor| cursor.report_id),
-        limit
+        page.cursor.map(|cursor| cursor.observed_date),
+        page.cursor.map(|cursor| cursor.report_id),
+        page.get_row_limit()
     )
     .map(|row| {
         let Position { lat, lng } = get_cell_position(row.cell_id);

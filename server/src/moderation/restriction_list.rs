@@ -9,9 +9,10 @@ use uuid::Uuid;
 use crate::auth::Verifier;
 use crate::database::begin_snapshot;
 use crate::error::ApiResult;
+use crate::paging::{Page, PageQuery};
 use crate::records::{FindRecord, load_records};
 use crate::state::AppState;
-use crate::verification::{PageQuery, Recorder, load_recorders, truncate_page};
+use crate::verification::{Recorder, load_recorders};
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(list_restrictions);
@@ -54,20 +55,19 @@ struct RestrictionPage {
 async fn list_restrictions(
     state: Data<AppState>,
     verifier: Verifier,
-    page: Query<PageQuery>,
+    page_query: Query<PageQuery>,
 ) -> ApiResult<Json<RestrictionPage>> {
-    let page_size = page.get_page_size()?;
-    let before_id = page.parse_cursor()?.unwrap_or(i64::MAX);
+    let page = Page::<i64>::try_from(page_query.into_inner())?;
     let mut transaction = begin_snapshot(&state.pool).await?;
     let mut rows = sqlx::query_file!(
         "src/moderation/list_restrictions.sql",
         verifier.0.id,
-        before_id,
-        page_size + 1
+        page.cursor.unwrap_or(i64::MAX),
+        page.get_row_limit()
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let next_cursor = truncate_page(&mut rows, page_size).map(|row| row.id.to_string());
+    let next_cursor = page.truncate_rows(&mut rows, |row| row.id);
     let record_ids: Vec<Uuid> = rows.iter().filter_map(|row| row.record_id).collect();
     let user_ids: Vec<Uuid> = rows.iter().filter_map(|row| row.user_id).collect();
     let records = load_records(&mut transaction, &record_ids).await?;

@@ -2,13 +2,12 @@
 
 mod decision_routes;
 mod decisions;
-mod paging;
 mod queue;
+mod queue_cursor;
 mod recent_decisions;
 mod review_record;
 
 pub use decisions::{VersionPrecondition, lock_reviewable_record};
-pub use paging::{PageQuery, truncate_page};
 pub use review_record::{Recorder, load_recorders};
 use utoipa_actix_web::service_config::ServiceConfig;
 

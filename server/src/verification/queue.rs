@@ -5,12 +5,13 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::paging::{PageQuery, QueueCursor, truncate_page};
+use super::queue_cursor::QueueCursor;
 use super::review_record::{ReviewRecord, load_review_records};
 use crate::auth::Verifier;
 use crate::catalog::{self, ProjectId};
 use crate::database::begin_snapshot;
 use crate::error::ApiResult;
+use crate::paging::{Page, PageQuery};
 use crate::query_parameters::deserialize_unless_blank;
 use crate::state::AppState;
 use crate::validation::{FieldError, FieldErrorCode};
@@ -87,11 +88,10 @@ async fn list_queue(
     state: Data<AppState>,
     verifier: Verifier,
     filter: Query<QueueFilter>,
-    page: Query<PageQuery>,
+    page_query: Query<PageQuery>,
 ) -> ApiResult<Json<QueuePage>> {
     filter.validate()?;
-    let page_size = page.get_page_size()?;
-    let cursor: Option<QueueCursor> = page.parse_cursor()?;
+    let page = Page::<QueueCursor>::try_from(page_query.into_inner())?;
     let mut transaction = begin_snapshot(&state.pool).await?;
     let mut rows = sqlx::query_file_as!(
         QueueCursor,
@@ -99,14 +99,14 @@ async fn list_queue(
         verifier.0.id,
         filter.project as _,
         filter.species,
-        cursor.map(|cursor| cursor.is_reported),
-        cursor.map(|cursor| cursor.submitted_at),
-        cursor.map(|cursor| cursor.id),
-        page_size + 1
+        page.cursor.map(|cursor| cursor.is_reported),
+        page.cursor.map(|cursor| cursor.submitted_at),
+        page.cursor.map(|cursor| cursor.id),
+        page.get_row_limit()
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let next_cursor = truncate_page(&mut rows, page_size).map(ToString::to_string);
+    let next_cursor = page.truncate_rows(&mut rows, |row| *row);
     let ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
     let records = load_review_records(&mut transaction, &ids).await?;
     transaction.commit().await?;

@@ -5,10 +5,10 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::paging::{PageQuery, truncate_page};
 use crate::auth::Verifier;
 use crate::database::begin_snapshot;
 use crate::error::ApiResult;
+use crate::paging::{Page, PageQuery};
 use crate::records::{FindRecord, HistoryAction, HistoryEntry, load_records};
 use crate::state::AppState;
 
@@ -49,20 +49,19 @@ struct DecisionPage {
 async fn list_decisions(
     state: Data<AppState>,
     verifier: Verifier,
-    page: Query<PageQuery>,
+    page_query: Query<PageQuery>,
 ) -> ApiResult<Json<DecisionPage>> {
-    let page_size = page.get_page_size()?;
-    let before_id = page.parse_cursor()?.unwrap_or(i64::MAX);
+    let page = Page::<i64>::try_from(page_query.into_inner())?;
     let mut transaction = begin_snapshot(&state.pool).await?;
     let mut rows = sqlx::query_file!(
         "src/verification/list_decisions.sql",
         verifier.0.id,
-        before_id,
-        page_size + 1
+        page.cursor.unwrap_or(i64::MAX),
+        page.get_row_limit()
     )
     .fetch_all(&mut *transaction)
     .await?;
-    let next_cursor = truncate_page(&mut rows, page_size).map(|row| row.id.to_string());
+    let next_cursor = page.truncate_rows(&mut rows, |row| row.id);
     let record_ids: Vec<Uuid> = rows.iter().map(|row| row.record_id).collect();
     let records = load_records(&mut transaction, &record_ids).await?;
     transaction.commit().await?;
