@@ -10,6 +10,8 @@ import type {LabelledValue} from './ValueGrid';
 interface DetailedRecord {
   projectId: ProjectId;
   speciesId: string | null;
+  /** The species for which the form asked its questions, if a verifier changed it since. */
+  originalSpeciesId?: string | null;
   details: RecordDetails;
 }
 
@@ -57,13 +59,18 @@ export function useDetailText(): DetailText {
   return {
     getDetailLabel,
     getChoiceLabel,
-    formatDetails: ({projectId, speciesId, details}) =>
+    formatDetails: ({
+      projectId,
+      speciesId,
+      originalSpeciesId = speciesId,
+      details,
+    }) =>
       getProject(projectId).detailFields.flatMap(field => {
         const value = details[field.name];
         return value === undefined
           ? []
           : {
-              label: getDetailLabel(field.name, speciesId),
+              label: getDetailLabel(field.name, originalSpeciesId),
               value: formatValue(field, value),
             };
       }),

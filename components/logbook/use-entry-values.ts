@@ -14,8 +14,11 @@ import {useFormatters} from '../generic/use-formatters';
 import {useRecordName} from '../generic/use-record-name';
 import type {LabelledValue} from '../generic/ValueGrid';
 
+type IdentifiedRecord = RecordContent &
+  Partial<Pick<FindRecord, 'originalSpeciesId'>>;
+
 interface EntryValues {
-  getRecordValues(record: RecordContent): LabelledValue[];
+  getRecordValues(record: IdentifiedRecord): LabelledValue[];
   getSurveyValues(survey: SurveyContent): LabelledValue[];
   /** The values of `serverRecord` that read differently in `record`. */
   getDifferences(
@@ -53,7 +56,10 @@ export function useEntryValues(): EntryValues {
   const formatCount = (count: number | null): string =>
     count === null ? t('logbook.notEntered') : formatNumber(count);
 
-  function getRecordValues(record: RecordContent): LabelledValue[] {
+  function getRecordValues(record: IdentifiedRecord): LabelledValue[] {
+    const {speciesId, originalSpeciesId = speciesId} = record;
+    // The recorder's confidence does not describe a verifier's correction.
+    const hasConfidence = speciesId !== null && speciesId === originalSpeciesId;
     const confidence = {
       label: t('records.fields.confidence'),
       value: t(`records.confidence.${record.speciesConfidence}`),
@@ -66,7 +72,7 @@ export function useEntryValues(): EntryValues {
       {label: t('records.fields.count'), value: formatCount(record.count)},
       formatTime(record.observedAt),
       ...formatDetails(record),
-      ...(record.speciesId === null ? [] : [confidence]),
+      ...(hasConfidence ? [confidence] : []),
     ];
   }
 

@@ -40,9 +40,11 @@ export function QueueScreen({
   const scrollViewRef = useRef<ScrollView>(null);
 
   const recordId = review?.record.id;
+  // A species change or an edit can add a warning above the visible details.
+  const version = review?.record.version;
   useEffect(() => {
     scrollViewRef.current?.scrollTo({y: 0, animated: false});
-  }, [recordId]);
+  }, [recordId, version]);
 
   return (
     <StaffScreen

@@ -183,6 +183,31 @@ test('quality warnings do not block a verification', async () => {
   expect(record.state).toBe('verified');
 });
 
+test('a length does not become a wingspan when the species is changed to a ray', async () => {
+  await openQueue([
+    buildReviewRecord('thornback-ray', {
+      projectId: 'sighting',
+      originalSpeciesId: null,
+      details: {lengthCm: 80},
+    }),
+  ]);
+
+  expect(screen.getByText('Length')).toBeOnTheScreen();
+});
+
+test('the recorder’s confidence is shown only for their own identification', async () => {
+  await openQueue([
+    buildReviewRecord('spotted-ray', {originalSpeciesId: 'spotted-ray'}),
+    buildReviewRecord('blonde-ray', {originalSpeciesId: 'spotted-ray'}),
+  ]);
+  expect(screen.getByText('How sure')).toBeOnTheScreen();
+
+  await pressButton('Skip');
+
+  expectRecordOnScreen('Blonde ray');
+  expect(screen.queryByText('How sure')).toBeNull();
+});
+
 test('a photo opens in the viewer', async () => {
   await openQueue([
     buildReviewRecord('spotted-ray', {photoIds: ['first', 'second', 'third']}),
