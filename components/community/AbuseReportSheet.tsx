@@ -6,10 +6,10 @@ import {useReportAbuseMutation} from '../../store/community-moderation-api';
 import type {AbuseReason} from '../../store/community-moderation-api';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
-import {FieldError} from '../generic/FieldError';
 import {RadioList} from '../generic/RadioList';
 import {Sheet} from '../generic/Sheet';
 import {useToast} from '../generic/ToastProvider';
+import {ModerationError} from './ModerationError';
 
 const REASONS: AbuseReason[] = [
   'offensive',
@@ -32,7 +32,7 @@ export function AbuseReportSheet({
   const {t} = useTranslation();
   const showToast = useToast();
   const [reason, setReason] = useState<AbuseReason | null>(null);
-  const [reportAbuse, {isError, isLoading}] = useReportAbuseMutation();
+  const [reportAbuse, {error, isLoading}] = useReportAbuseMutation();
 
   async function sendReport(): Promise<void> {
     if (reason !== null && !(await reportAbuse({reportId, reason})).error) {
@@ -48,7 +48,7 @@ export function AbuseReportSheet({
       onClose={onClose}
       footer={
         <>
-          {isError && <FieldError message={t('moderation.failed')} />}
+          {error && <ModerationError error={error} />}
           <Button
             label={t('moderation.report.send')}
             isBusy={isLoading}

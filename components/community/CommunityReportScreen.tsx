@@ -119,7 +119,7 @@ export function CommunityReportScreen({
             )}
           </Panel>
         )}
-        {!isOwn && <ModerationActions report={report} />}
+        {!isOwn && <ModerationActions {...route.params} />}
       </Column>
     </Screen>
   );

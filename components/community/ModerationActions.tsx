@@ -7,7 +7,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {CommunityReport} from '../../models/community';
 import {
   useBlockAliasMutation,
   useHideReportMutation,
@@ -17,13 +16,16 @@ import {selectUser} from '../../store/selectors';
 import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
 import {useDialog} from '../generic/DialogProvider';
-import {FieldError} from '../generic/FieldError';
 import {Section} from '../generic/Section';
 import {useToast} from '../generic/ToastProvider';
 import {AbuseReportSheet} from './AbuseReportSheet';
+import {ModerationError} from './ModerationError';
+import type {ReportProps} from './routes';
 
 /** Returns a function that runs `action`, or asks a Browser to sign in instead. */
-function useSignedInAction(): (action: () => unknown) => Promise<unknown> {
+function useSignedInAction(
+  communityReport: ReportProps,
+): (action: () => unknown) => Promise<unknown> {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showDialog = useDialog();
@@ -38,25 +40,22 @@ function useSignedInAction(): (action: () => unknown) => Promise<unknown> {
       actions: [{id: 'sign_in', label: t('moderation.signIn.action')}],
     });
     if (actionId === 'sign_in') {
-      navigation.navigate('SignIn');
+      navigation.navigate('SignIn', {communityReport});
     }
   };
 }
 
-export function ModerationActions({
-  report,
-}: {
-  report: CommunityReport;
-}): ReactElement {
-  const {id, alias} = report;
+export function ModerationActions(props: ReportProps): ReactElement {
+  const {id, alias} = props.report;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showDialog = useDialog();
   const showToast = useToast();
-  const runSignedIn = useSignedInAction();
+  const runSignedIn = useSignedInAction(props);
   const [requestHide, hideResult] = useHideReportMutation();
   const [requestBlock, blockResult] = useBlockAliasMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const error = hideResult.error ?? blockResult.error;
 
   function closeReport(message: string): void {
     showToast(message);
@@ -87,9 +86,7 @@ export function ModerationActions({
 
   return (
     <Section title={t('moderation.title')}>
-      {(hideResult.isError || blockResult.isError) && (
-        <FieldError message={t('moderation.failed')} />
-      )}
+      {error && <ModerationError error={error} />}
       <Column style={styles.actions}>
         <Button
           variant="text"

@@ -72,15 +72,15 @@ export function ProfileSetupScreen({
     }
   }, [navigation, user]);
 
-  // A new user starts in the logbook, unless that would lose an identification.
+  // A new user starts in the logbook, unless that would lose an identification or a report.
   function finishSetup(): void {
     const recordIntent = route.params?.recordIntent;
     const hasIdentification = recordIntent?.form?.identification !== undefined;
     navigation.dispatch(
-      createResetAction(
-        'Logbook',
-        hasIdentification ? recordIntent : undefined,
-      ),
+      createResetAction('Logbook', {
+        ...route.params,
+        recordIntent: hasIdentification ? recordIntent : undefined,
+      }),
     );
   }
 

@@ -46,10 +46,10 @@ export function SignInScreen({
       settings.updateSettings({hasSeenWelcome: true});
       if (user.alias === null) {
         navigation.reset({
-          routes: [{name: 'ProfileSetup', params: {recordIntent}}],
+          routes: [{name: 'ProfileSetup', params: route.params}],
         });
       } else {
-        navigation.dispatch(createResetAction('Home', recordIntent));
+        navigation.dispatch(createResetAction('Home', route.params));
       }
     } catch (error) {
       setLastFailure(isConnectionError(error) ? 'unreachable' : 'signInFailed');
@@ -113,7 +113,7 @@ export function SignInScreen({
             variant="tonal"
             label={t('onboarding.saveDraft')}
             onPress={() =>
-              navigation.dispatch(createResetAction('Home', recordIntent))
+              navigation.dispatch(createResetAction('Home', route.params))
             }
           />
         )}

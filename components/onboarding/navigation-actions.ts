@@ -2,14 +2,18 @@ import {CommonActions} from '@react-navigation/native';
 import type {NavigationAction} from '@react-navigation/native';
 
 import type {TabParamList} from '../navigation/routes';
-import type {RecordIntent} from './routes';
+import type {SignInParams} from './routes';
 
-/** Replaces every screen with fresh tabs, and continues to the form or picker if there is an intent. */
+/** Replaces every screen with fresh tabs, and continues to the report, form or picker if one is given. */
 export function createResetAction(
   tabName: keyof TabParamList,
-  recordIntent?: RecordIntent,
+  {recordIntent, communityReport}: SignInParams = {},
 ): NavigationAction {
   const tabsRoute = {name: 'Tabs', params: {screen: tabName}};
+  if (communityReport !== undefined) {
+    const reportRoute = {name: 'CommunityReport', params: communityReport};
+    return CommonActions.reset({index: 1, routes: [tabsRoute, reportRoute]});
+  }
   if (recordIntent === undefined) {
     return CommonActions.reset({routes: [tabsRoute]});
   }

@@ -1,3 +1,4 @@
+import type {ReportProps} from '../community/routes';
 import type {RecordFormParams} from '../record-form/routes';
 
 /** Present when the user was on the way to recording. Without `form`, no project is chosen yet. */
@@ -5,10 +6,17 @@ export interface RecordIntent {
   form?: RecordFormParams;
 }
 
+/** The screen to open after sign-in. */
+export interface SignInParams {
+  recordIntent?: RecordIntent;
+  /** The report that the user was about to report, hide or block. */
+  communityReport?: ReportProps;
+}
+
 export type LegalDocumentId = 'terms' | 'privacy';
 
 export type OnboardingRoutes = {
-  SignIn: {recordIntent?: RecordIntent} | undefined;
-  ProfileSetup: {recordIntent?: RecordIntent} | undefined;
+  SignIn: SignInParams | undefined;
+  ProfileSetup: SignInParams | undefined;
   LegalDocument: {documentId: LegalDocumentId};
 };

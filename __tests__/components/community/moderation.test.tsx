@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildReport} from '../../support/fake-community';
-import {pressButton, pressControl, renderApp} from '../../support/render-app';
+import {createErrorResponse} from '../../support/fake-http';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../support/render-app';
 import {startCommunityApp} from './community-helpers';
 
 const FAILURE_MESSAGE = /That didn’t go through/;
@@ -34,6 +40,33 @@ test('a Browser is asked to sign in', async () => {
   expect(app.network.getRequests('PUT /me/hidden-reports/{id}')).toEqual([]);
 });
 
+async function signInFromPrompt() {
+  await pressButton('Report a problem');
+  // The dialog's button opens the Sign in screen, whose button has the same label.
+  await pressButton('Sign in');
+  await pressButton('Sign in');
+}
+
+test('a returning user continues from sign-in to the report', async () => {
+  const app = await openAnonymousReport({isSignedIn: false});
+  app.server.getAccount(app.adapters.authorization.login!).user.alias = 'anna';
+
+  await signInFromPrompt();
+
+  await pressButton('Report a problem');
+  expect(screen.getByText('Send to staff')).toBeOnTheScreen();
+});
+
+test('a new user continues from Profile setup to the report', async () => {
+  await openAnonymousReport({isSignedIn: false});
+  await signInFromPrompt();
+
+  await typeText('Alias', 'rockpooler');
+  await pressButton('Accept and continue');
+
+  expect(screen.getByText('Report a problem')).toBeVisible();
+});
+
 test('a failed hide says so and keeps the report open', async () => {
   const app = await openAnonymousReport({isSignedIn: true});
   app.network.isReachable = false;
@@ -41,6 +74,17 @@ test('a failed hide says so and keeps the report open', async () => {
   await pressButton('Hide this report');
 
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+});
+
+test('a report that is no longer public is not blamed on the signal', async () => {
+  const app = await openAnonymousReport({isSignedIn: true});
+  app.server.setRoute('PUT /me/hidden-reports/{id}', () =>
+    createErrorResponse(404, 'not_found'),
+  );
+
+  await pressButton('Hide this report');
+
+  expect(screen.getByText(/is no longer public/)).toBeOnTheScreen();
 });
 
 test('a failed abuse report keeps its reason', async () => {

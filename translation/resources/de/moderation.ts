@@ -2,6 +2,7 @@ export const moderation = {
   title: 'Stimmt etwas nicht?',
   failed:
     'Das hat nicht geklappt. Prüfe deinen Empfang und versuch es noch einmal.',
+  unavailable: 'Diese Meldung wurde geändert oder ist nicht mehr öffentlich.',
   signIn: {
     title: 'Melde dich zuerst an',
     message:

@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Something wrong?',
   failed: 'That didn’t go through. Check your signal and try again.',
+  unavailable: 'This report has changed or is no longer public.',
   signIn: {
     title: 'Sign in first',
     message: 'You need an account to report, hide or block.',

@@ -2,6 +2,7 @@ export const moderation = {
   title: '¿Algo va mal?',
   failed:
     'No se ha podido completar. Comprueba la cobertura y vuelve a intentarlo.',
+  unavailable: 'Este registro ha cambiado o ya no es público.',
   signIn: {
     title: 'Inicia sesión primero',
     message: 'Necesitas una cuenta para denunciar, ocultar o bloquear.',

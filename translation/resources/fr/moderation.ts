@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Un problème ?',
   failed: 'Cela n’a pas abouti. Vérifiez votre réseau et réessayez.',
+  unavailable: 'Cette observation a été modifiée ou n’est plus publique.',
   signIn: {
     title: 'Connectez-vous d’abord',
     message: 'Il faut un compte pour signaler, masquer ou bloquer.',

@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Klopt er iets niet?',
   failed: 'Dat is niet gelukt. Controleer je bereik en probeer het opnieuw.',
+  unavailable: 'Deze melding is gewijzigd of niet meer openbaar.',
   signIn: {
     title: 'Log eerst in',
     message:

@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Algo está mal?',
   failed: 'Não foi possível concluir. Verifica a rede e tenta de novo.',
+  unavailable: 'Este registo foi alterado ou já não é público.',
   signIn: {
     title: 'Inicia sessão primeiro',
     message: 'Precisas de uma conta para denunciar, ocultar ou bloquear.',
