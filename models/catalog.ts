@@ -1,3 +1,4 @@
+import type {habitatImages} from '../assets/images/habitats.generated';
 import cardsJson from '../catalog/cards.json';
 import limitsJson from '../catalog/limits.json';
 import projectsJson from '../catalog/projects.json';
@@ -64,7 +65,7 @@ export interface Project {
   detailFields: DetailField[];
 }
 
-export type Habitat = 'sand' | 'kelp' | 'reef' | 'coastal' | 'ocean' | 'deep';
+export type Habitat = keyof typeof habitatImages;
 
 export type UnlockRule =
   | {type: 'first_any'; threshold: number}
