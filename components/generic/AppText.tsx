@@ -45,6 +45,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1},
+  // Yoga has no automatic minimum width. Stating 0 makes a browser break long words alike.
+  text: {flexShrink: 1, minWidth: 0},
   centered: {textAlign: 'center'},
 });
