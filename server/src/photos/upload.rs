@@ -1,3 +1,4 @@
+use anyhow::anyhow;
 use serde::Serialize;
 use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
@@ -84,14 +85,24 @@ async fn commit_upload(
             UploadOutcome::Created(photo)
         }
     };
-    sqlx::query!(
+    delete_pending_upload(&mut transaction, storage_key).await?;
+    transaction.commit().await?;
+    Ok(outcome)
+}
+
+/// After a clock step or a suspended process, the purge may already have taken the row and files.
+async fn delete_pending_upload(connection: &mut PgConnection, storage_key: Uuid) -> ApiResult<()> {
+    let result = sqlx::query!(
         "DELETE FROM pending_uploads WHERE storage_key = $1",
         storage_key
     )
-    .execute(&mut *transaction)
+    .execute(connection)
     .await?;
-    transaction.commit().await?;
-    Ok(outcome)
+    if result.rows_affected() == 0 {
+        let cause = anyhow!("the upload was purged before its commit");
+        return Err(ApiError::ServiceUnavailable(cause));
+    }
+    Ok(())
 }
 
 /// Returns the stored photo if this upload repeats an earlier one, and `None` if it may proceed.

@@ -1,5 +1,6 @@
 use serde_json::json;
 use strandline_server::jobs::purge_expired_data;
+use strandline_server::sync::begin_user_transaction;
 use uuid::Uuid;
 
 use crate::support::TestApp;
@@ -49,6 +50,28 @@ async fn files_of_an_upload_that_failed_before_its_commit_are_purged() {
     user.get(&format!("/photos/{stored_id}"))
         .await
         .assert_status(200);
+}
+
+#[tokio::test]
+async fn upload_that_was_purged_before_its_commit_is_not_acknowledged() {
+    let app = TestApp::start().await;
+    let user = app.sign_in().await;
+    let user_lock = begin_user_transaction(&app.pool, user.id).await.unwrap();
+    let jpeg = build_jpeg(8, 8);
+
+    let (response, ()) = tokio::join!(
+        user.post_photo(Uuid::new_v4(), Uuid::new_v4(), &jpeg),
+        async {
+            app.wait_for_rows("pending_uploads").await;
+            app.execute_sql("UPDATE pending_uploads SET created_at = now() - interval '1 hour'")
+                .await;
+            purge_expired_data(&app.pool).await.unwrap();
+            user_lock.rollback().await.unwrap();
+        }
+    );
+
+    response.assert_error(503, "service_unavailable");
+    assert_eq!(app.count_rows("photos").await, 0);
 }
 
 #[tokio::test]
