@@ -35,7 +35,7 @@ impl Cli {
         match self.command {
             None => startup::serve(ServeConfig::parse()).await,
             Some(Command::Serve(config)) => startup::serve(*config).await,
-            Some(Command::Migrate(database)) => run_migrations(&database.connect().await?).await,
+            Some(Command::Migrate(database)) => run_migrations(&database).await,
             Some(Command::PrintOpenapi) => {
                 println!("{}", http::openapi::build_document().to_pretty_json()?);
                 Ok(())

@@ -4,10 +4,13 @@ use std::time::Duration;
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{PgPool, PgTransaction};
+use sqlx::{Connection, PgConnection, PgPool, PgTransaction};
+
+use crate::http::middleware::REQUEST_TIMEOUT;
 
 /// Bounds how long a request waits before it answers 503 during an outage.
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const RELEASE_TIMEOUT: Duration = Duration::from_secs(3);
 
 #[derive(Clone, clap::Args)]
 pub struct DatabaseConfig {
@@ -21,8 +24,21 @@ pub struct DatabaseConfig {
 }
 
 impl DatabaseConfig {
+    /// Statements have no time limit, as a migration needs.
     pub async fn connect(&self) -> anyhow::Result<PgPool> {
-        PgPoolOptions::new()
+        self.open_pool(PgPoolOptions::new()).await
+    }
+
+    /// Both ends give up on a connection that a failover or a network partition left half-open.
+    pub async fn connect_with_timeouts(&self) -> anyhow::Result<PgPool> {
+        let options = PgPoolOptions::new()
+            .after_connect(|connection, _| Box::pin(set_session_timeouts(connection)))
+            .after_release(|connection, _| Box::pin(check_released_connection(connection)));
+        self.open_pool(options).await
+    }
+
+    async fn open_pool(&self, options: PgPoolOptions) -> anyhow::Result<PgPool> {
+        options
             .max_connections(self.database_pool_size.get())
             .acquire_timeout(ACQUIRE_TIMEOUT)
             .connect(&self.database_url)
@@ -31,14 +47,37 @@ impl DatabaseConfig {
     }
 }
 
-pub async fn run_migrations(pool: &PgPool) -> anyhow::Result<()> {
-    PostgresStorage::setup(pool)
+/// Without them, the transaction of a vanished instance keeps its user's row locked for hours.
+async fn set_session_timeouts(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!(
+        "SELECT set_config(name, $1, false)
+         FROM unnest(ARRAY['statement_timeout', 'idle_in_transaction_session_timeout']) AS name",
+        REQUEST_TIMEOUT.as_millis().to_string()
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(())
+}
+
+/// The pool's own check has no timeout, so a half-open connection would never free its slot.
+async fn check_released_connection(connection: &mut PgConnection) -> sqlx::Result<bool> {
+    tokio::time::timeout(RELEASE_TIMEOUT, connection.ping())
+        .await
+        .map_err(std::io::Error::from)??;
+    Ok(true)
+}
+
+pub async fn run_migrations(config: &DatabaseConfig) -> anyhow::Result<()> {
+    let pool = config.connect().await?;
+    PostgresStorage::setup(&pool)
         .await
         .context("cannot migrate the job queue")?;
     sqlx::migrate!()
-        .run(pool)
+        .run(&pool)
         .await
-        .context("cannot migrate the database")
+        .context("cannot migrate the database")?;
+    pool.close().await;
+    Ok(())
 }
 
 /// One snapshot serves all statements of a page, so the loaded rows are the listed ones.

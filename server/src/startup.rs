@@ -48,7 +48,7 @@ impl Application {
     pub async fn build(config: ServeConfig, store: Arc<dyn ObjectStore>) -> anyhow::Result<Self> {
         let bind_address = config.bind_address;
         let state = Data::new(AppState::new(config, store).await?);
-        database::run_migrations(&state.pool).await?;
+        database::run_migrations(&state.config.database).await?;
         records::obscure_sensitive_records(&state.config.database)
             .await
             .context("cannot apply the catalog's isSensitive values to stored records")?;

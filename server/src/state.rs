@@ -37,7 +37,7 @@ impl AppState {
             photo_storage: PhotoStorage::new(store),
             rate_limits: RateLimits::new(&config),
             shutdown: CancellationToken::new(),
-            pool: config.database.connect().await?,
+            pool: config.database.connect_with_timeouts().await?,
             config,
         })
     }

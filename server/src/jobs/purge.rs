@@ -15,13 +15,18 @@ pub async fn run_periodic_purge(state: Data<AppState>) {
     let purge_loop = async {
         loop {
             state.rate_limits.remove_idle_keys();
-            if let Err(error) = purge_expired_data(&state.pool).await {
+            if let Err(error) = purge_with_timeout(&state.pool).await {
                 tracing::warn!(cause = format!("{error:#}"), "purge failed");
             }
             tokio::time::sleep(PURGE_INTERVAL).await;
         }
     };
     state.shutdown.run_until_cancelled(purge_loop).await;
+}
+
+/// A half-open connection would otherwise end the purge loop.
+async fn purge_with_timeout(pool: &PgPool) -> anyhow::Result<()> {
+    tokio::time::timeout(PURGE_INTERVAL, purge_expired_data(pool)).await?
 }
 
 pub async fn purge_expired_data(pool: &PgPool) -> anyhow::Result<()> {

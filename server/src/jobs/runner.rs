@@ -4,7 +4,7 @@
 use std::time::Duration;
 
 use actix_web::web::Data;
-use anyhow::Context;
+use anyhow::{Context, anyhow};
 use apalis::prelude::{
     Attempt, BoxDynError, TaskBuilder, TaskId, WorkerBuilder, WorkerBuilderExt, WorkerError,
 };
@@ -22,6 +22,7 @@ use crate::state::AppState;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(1);
 /// After this many, another worker takes over the jobs of a silent one.
 const MAX_MISSED_HEARTBEATS: usize = 60;
+const HEARTBEAT_CHECK_INTERVAL: Duration = Duration::from_secs(10);
 const WORKER_RESTART_DELAY: Duration = Duration::from_secs(1);
 const MAX_RETRY_DELAY_SECONDS: u32 = 3600;
 
@@ -57,7 +58,17 @@ pub async fn enqueue_job<J: Job>(
 /// Runs jobs of one type until shutdown. A database outage ends an apalis worker, hence the loop.
 pub async fn run_worker<J: Job>(state: Data<AppState>) {
     while !state.shutdown.is_cancelled() {
-        if let Err(error) = run_worker_once::<J>(state.clone()).await {
+        // Under a reused name, the new heartbeat would keep a crashed worker's job locked for ever.
+        let worker_name = format!("{}-{}", J::QUEUE, Uuid::new_v4());
+        let result = tokio::select! {
+            result = run_worker_once::<J>(state.clone(), worker_name.clone()) => {
+                result.map_err(anyhow::Error::from)
+            }
+            () = wait_until_heartbeat_stops(&state.pool, &worker_name) => {
+                Err(anyhow!("the worker missed {MAX_MISSED_HEARTBEATS} heartbeats"))
+            }
+        };
+        if let Err(error) = result {
             tracing::warn!(queue = J::QUEUE, cause = %error, "job worker stopped");
             state
                 .shutdown
@@ -67,7 +78,27 @@ pub async fn run_worker<J: Job>(state: Data<AppState>) {
     }
 }
 
-async fn run_worker_once<J: Job>(state: Data<AppState>) -> Result<(), WorkerError> {
+/// The statements of apalis have no timeout, so a half-open connection blocks its worker for ever.
+async fn wait_until_heartbeat_stops(pool: &PgPool, worker_name: &str) {
+    loop {
+        tokio::time::sleep(HEARTBEAT_CHECK_INTERVAL).await;
+        let live_worker = sqlx::query!(
+            "SELECT id FROM apalis.workers
+             WHERE id = $1 AND last_seen > now() - make_interval(secs => $2)",
+            worker_name,
+            HEARTBEAT_INTERVAL.as_secs_f64() * MAX_MISSED_HEARTBEATS as f64
+        )
+        .fetch_optional(pool);
+        if let Ok(Ok(None)) = tokio::time::timeout(HEARTBEAT_CHECK_INTERVAL, live_worker).await {
+            return;
+        }
+    }
+}
+
+async fn run_worker_once<J: Job>(
+    state: Data<AppState>,
+    worker_name: String,
+) -> Result<(), WorkerError> {
     // A buffered job would stop the heartbeat while another runs, and then run twice.
     let config = Config::default()
         .queue(J::QUEUE)
@@ -77,8 +108,7 @@ async fn run_worker_once<J: Job>(state: Data<AppState>) -> Result<(), WorkerErro
     // Arguments that the backend cannot decode would stop the worker, so `run_job` decodes them.
     let backend = PostgresStorage::<Value>::new(&state.pool).with_config(config);
     let shutdown = state.shutdown.clone();
-    // Under a reused name, the new heartbeat would keep a crashed worker's job locked for ever.
-    WorkerBuilder::new(format!("{}-{}", J::QUEUE, Uuid::new_v4()))
+    WorkerBuilder::new(worker_name)
         .backend(backend)
         .concurrency(1)
         .build(move |arguments: Value, id: TaskId, attempt: Attempt| {
@@ -103,7 +133,7 @@ async fn handle_task<J: Job>(
     let cause = format!("{error:#}");
     tracing::warn!(queue = J::QUEUE, job_id = %id, attempt, cause, "job failed");
     schedule_retry(&state.pool, &id, attempt).await?;
-    Err(error.into())
+    Err(cause.into())
 }
 
 /// The separate task turns a panic into an error, which would otherwise end the worker.

@@ -39,6 +39,14 @@ async fn job_is_retried_until_the_store_recovers() {
 }
 
 #[tokio::test]
+async fn failed_job_stores_the_underlying_cause() {
+    let app = start_with_failing_job().await;
+
+    let jobs_with_cause = "apalis.jobs WHERE last_result->>'Err' LIKE '%simulated outage%'";
+    assert_eq!(app.count_rows(jobs_with_cause).await, 1);
+}
+
+#[tokio::test]
 async fn job_is_retried_hourly_after_a_thousand_failures() {
     let app = start_with_failing_job().await;
 
