@@ -98,6 +98,7 @@ impl PhotoStorage {
         run_operation(async { self.store.get(&path).await?.bytes().await })
             .await?
             .ok_or(ApiError::NotFound)
+            .inspect_err(|_| tracing::warn!(%path, "photo file is missing"))
     }
 
     /// Succeeds when the files are already gone.

@@ -82,6 +82,16 @@ async fn write_limit_applies_per_user_and_not_to_reads() {
 }
 
 #[tokio::test]
+async fn default_write_limit_admits_a_burst_of_1200_requests() {
+    let app = TestApp::start().await;
+    let user = app.sign_in().await;
+
+    for _ in 0..1200 {
+        user.post("/records", &json!({})).await.assert_status(422);
+    }
+}
+
+#[tokio::test]
 async fn upload_beyond_500_unclaimed_photos_waits_until_a_record_claims_one() {
     let app = TestApp::start().await;
     let user = app.sign_in().await;
