@@ -6,6 +6,7 @@ import type {StackInfo} from '../dev/stack/stack-info';
 import {expect, generateIsolatedPosition, generatePhoto, test} from './support';
 import type {Phone} from './support';
 import {editNotes, getLogbookRow, openLogbookEntry} from './support/logbook';
+import {openRecordForm} from './support/record-form';
 
 async function createPublicRecord(stack: StackInfo, account: Account) {
   const {lat, lng} = generateIsolatedPosition();
@@ -153,5 +154,36 @@ test('a second person on the same phone sees nothing of the first, whose unsent 
   await expect(getLogbookRow(phone, 'Spotted ray')).toContainText('Submitted');
   expect(await firstAccount.listRecords()).toMatchObject([
     {notes: 'Unsent edit'},
+  ]);
+});
+
+test('a form that is completed after its session expired is submitted in full', async ({
+  createAccount,
+  openPhone,
+  stack,
+}) => {
+  const {login, user} = await createAccount();
+  const phone = await openPhone({account: {login}});
+  await phone.goOffline();
+  const form = await openRecordForm(phone, 'sighting');
+  await form.enterCount(2);
+  await queryDatabase(
+    stack.databaseUrl,
+    'UPDATE sessions SET expires_at = now() WHERE user_id = $1',
+    [user.id],
+  );
+  await phone.goOnline();
+  await phone.getText(/^You’re not signed in/).waitFor();
+  await form.takePhotos(1);
+  await form.submit();
+
+  await phone.tapButton('Sign in');
+  await phone.signIn(login);
+  await form.submit();
+
+  await expect(phone.getText('Record submitted')).toBeVisible();
+  const account = await createAccount({login});
+  expect(await account.listRecords()).toMatchObject([
+    {count: 2, photoIds: [expect.any(String)]},
   ]);
 });

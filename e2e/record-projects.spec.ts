@@ -4,6 +4,7 @@ import {queryDatabase} from '../dev/stack/database';
 import type {RecordDetails} from '../models/api-types';
 import type {ProjectId} from '../models/catalog';
 import {POSITIONS, expect, test} from './support';
+import {getLogbookRow} from './support/logbook';
 import {openRecordForm} from './support/record-form';
 
 /** Each answer group maps a field's label to what the user enters. */
@@ -149,4 +150,25 @@ test('library photos reach the object store after the location is confirmed', as
     );
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
   }
+});
+
+test('in Portuguese, a weight of 12,5 is stored as 12.5 after saving and reopening', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  const phone = await openPhone({account, locale: 'pt-PT'});
+  const weightField = phone.getField(phone.t('records.details.weightKg'));
+  const form = await openRecordForm(phone, 'angling');
+  await weightField.fill('12,5');
+  await form.saveDraft();
+
+  await getLogbookRow(phone, phone.t('records.unidentified')).click();
+  await phone.tapButton(phone.t('logbook.actions.editDraft'));
+  await expect(weightField).toHaveValue('12,5');
+  await form.submit();
+
+  await expect
+    .poll(() => account.listRecords())
+    .toMatchObject([{details: {weightKg: 12.5}}]);
 });

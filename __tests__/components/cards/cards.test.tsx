@@ -6,6 +6,7 @@ import {
   pressControl,
   renderApp,
   restartRenderedApp,
+  settleApp,
 } from '../../support/render-app';
 import {startSignedInApp} from '../../support/test-app';
 import type {TestApp} from '../../support/test-app';
@@ -115,5 +116,32 @@ describe('a locked card', () => {
     await openCard(3);
 
     expect(screen.getByText(/unlocks with your next find/)).toBeOnTheScreen();
+  });
+});
+
+describe('the collection', () => {
+  it('is locked again after signing out', async () => {
+    await unlockFirstCard();
+    app.services.settings.updateSettings({hasSeenWelcome: true});
+    await app.signOut();
+    await renderApp(app);
+
+    await pressControl('tab', 'Cards');
+
+    expect(screen.getByText('0 of 50 unlocked')).toBeVisible();
+    expect(screen.getByLabelText(/^Card 1, .*, locked$/)).toBeVisible();
+  });
+
+  it('can be opened without stopping uploads', async () => {
+    const releaseUploads = app.network.holdRequests('POST /photos');
+    await Promise.all([1, 2, 3].map(() => app.submitRecord({}, 1)));
+    await renderApp(app);
+    await pressControl('tab', 'Cards');
+    expect(app.serverLogbook.getRecords()).toEqual([]);
+
+    releaseUploads();
+    await settleApp();
+
+    expect(app.serverLogbook.getRecords()).toHaveLength(3);
   });
 });

@@ -121,6 +121,22 @@ describe('the result', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each(['Unsure', 'None of these'])(
+    'is recorded as unidentified on "%s"',
+    async label => {
+      await app.signIn();
+      await openKey();
+      await answerQuestions('Spindle');
+
+      await pressButton(label);
+      await pressButton('Submit');
+
+      expect(app.serverLogbook.getRecords()).toMatchObject([
+        {projectId: 'eggcase', speciesId: null, speciesConfidence: 'unsure'},
+      ]);
+    },
+  );
+
   it('returns to an unanswered first question on "Start again"', async () => {
     await openKey();
     await answerQuestions('Spindle');
