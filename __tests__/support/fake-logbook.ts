@@ -41,6 +41,8 @@ export class FakeLogbook {
   readonly photoIds = new Set<string>();
   readonly deletedIds = new Set<string>();
   readonly unlockedCards: UserCard[] = [];
+  /** The result of every applied POST and PUT. A replay adds nothing. */
+  readonly appliedSaves: StoredEntry[] = [];
   /** The next new record unlocks these. Unlock rules exist only on the real server. */
   nextCardIds = ['card-01'];
   private readonly entries = new Map<string, StoredEntry>();
@@ -98,7 +100,7 @@ export class FakeLogbook {
   /** Changes an entry as a verifier or the user's other phone would. */
   changeEntry(id: string, changes: Partial<FindRecord> | Partial<Survey>) {
     const entry = this.entries.get(id)!;
-    this.saveEntry({...entry, ...changes, version: entry.version + 1});
+    this.storeEntry({...entry, ...changes, version: entry.version + 1});
   }
 
   deleteEntry(id: string): FakeResponse {
@@ -149,9 +151,14 @@ export class FakeLogbook {
     if (mutationId !== undefined) {
       this.lastMutationIds.set(entry.id, mutationId);
     }
+    this.appliedSaves.push(entry);
+    this.storeEntry(entry);
+    return this.describeEntry(entry);
+  }
+
+  private storeEntry(entry: StoredEntry) {
     this.entries.set(entry.id, entry);
     this.changedIds.push(entry.id);
-    return this.describeEntry(entry);
   }
 
   private unlockCards({id, createdAt}: FindRecord) {

@@ -48,6 +48,8 @@ function serializeResponse({status, body}: FakeResponse): UploadResponse {
 export class FakeNetwork implements NetworkAdapter, UploadAdapter {
   isReachable = true;
   interceptor: Interceptor = () => {};
+  /** Delays a response after the server has produced it. */
+  waitBeforeResponse: () => Promise<unknown> | void = () => {};
   /** Every attempt, including those that failed. */
   readonly requests: FakeRequest[] = [];
   /** A socket stays connecting until the test calls its listener. */
@@ -126,7 +128,7 @@ export class FakeNetwork implements NetworkAdapter, UploadAdapter {
     // Node stops forwarding an abort once the Request object has been garbage collected.
     this.activeSources.add(source);
     return Promise.race([
-      this.deliverRequest(request),
+      this.deliverRequest(request).finally(this.waitBeforeResponse),
       rejectOnAbort(source.signal),
     ]).finally(() => this.activeSources.delete(source));
   }

@@ -8,6 +8,9 @@ export class FakeStorage implements StorageAdapter {
   /** Writes and removals fail for as long as this returns true. */
   shouldFailWrite: (keys: string[]) => boolean = () => false;
 
+  /** A write or removal takes effect at once, and resolves when this does. */
+  waitAfterWrite: () => Promise<unknown> | void = () => {};
+
   async getItem(key: string) {
     return this.readValue(key);
   }
@@ -27,11 +30,13 @@ export class FakeStorage implements StorageAdapter {
   async setMany(items: Record<string, string>) {
     this.checkWrite(Object.keys(items));
     Object.entries(items).forEach(([key, value]) => this.items.set(key, value));
+    await this.waitAfterWrite();
   }
 
   async removeMany(keys: string[]) {
     this.checkWrite(keys);
     keys.forEach(key => this.items.delete(key));
+    await this.waitAfterWrite();
   }
 
   private readValue(key: string) {

@@ -17,9 +17,12 @@ function defineStep<const Type extends string, Fields>(
 
 const entryIndex = fc.nat(5);
 
-// A delay can outlast the client's timeout, so that a request arrives after its own retry.
+// A delay can exceed the client's timeout, so that a request arrives after its own retry.
+const delayMs = fc.constantFrom(0, 0, 0, 1000, 45_000, 400_000);
+const delaysMs = fc.array(delayMs, {minLength: 1, maxLength: 12});
+
 const requestOutcome = fc.record({
-  delayMs: fc.constantFrom(0, 0, 0, 1000, 45_000, 400_000),
+  delayMs,
   fault: fc.constantFrom(
     undefined,
     undefined,
@@ -33,15 +36,19 @@ const step = fc.oneof(
   defineStep('submitRecord', 6, {photoCount: fc.nat(3)}),
   defineStep('submitSurvey', 1, {}),
   defineStep('edit', 4, {entryIndex, photoCount: fc.nat(1)}),
-  defineStep('delete', 2, {entryIndex}),
+  defineStep('delete', 3, {entryIndex}),
+  defineStep('resolveProblems', 2, {}),
   defineStep('changeOnServer', 1, {entryIndex}),
   defineStep('deleteOnServer', 1, {entryIndex}),
   defineStep('purgeUnclaimedPhotos', 1, {}),
   defineStep('switchAccount', 2, {login: fc.constantFrom(...LOGINS)}),
   defineStep('expireTokens', 1, {includesRefreshTokens: fc.boolean()}),
   defineStep('setOnline', 2, {isOnline: fc.boolean()}),
-  defineStep('disturbRequests', 5, {
+  defineStep('injectRequestFaults', 5, {
     outcomes: fc.array(requestOutcome, {minLength: 1, maxLength: 10}),
+  }),
+  defineStep('loseSaveResponses', 2, {
+    responseCount: fc.integer({min: 1, max: 4}),
   }),
   defineStep('failWrites', 3, {
     failures: fc.array(fc.constantFrom(false, false, true), {
@@ -49,7 +56,10 @@ const step = fc.oneof(
       maxLength: 12,
     }),
   }),
+  defineStep('delayWrites', 2, {delaysMs}),
+  defineStep('delayResponses', 3, {delaysMs}),
   defineStep('killAfterCalls', 3, {callCount: fc.nat(30)}),
+  defineStep('killDuringLaunch', 1, {callCount: fc.nat(30)}),
   defineStep('advanceTime', 3, {
     durationMs: fc.constantFrom<number[]>(1000, 31_000, 150_000, 900_000),
   }),

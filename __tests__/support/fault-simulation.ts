@@ -12,13 +12,23 @@ import type {TestApp} from './test-app';
 
 // Longer than the longest request delay followed by the longest backoff.
 const DRAIN_DURATION_MS = 2 * 3_600_000;
+const SAVE_ROUTE = /^(POST|PUT) \/(records|surveys)/;
 
-/** Plays a schedule against the real services, as both the user and the environment. Needs fake timers. */
+function waitForDelay(delayMs = 0) {
+  return delayMs > 0
+    ? new Promise(resolve => setTimeout(resolve, delayMs))
+    : undefined;
+}
+
+/** Runs a schedule against the real services, as both the user and the environment. Needs fake timers. */
 export class FaultSimulation {
   private readonly models: Map<string, SyncModel>;
   private login = DEFAULT_LOGIN;
   private requestOutcomes: RequestOutcome[] = [];
   private writeFailures: boolean[] = [];
+  private writeDelaysMs: number[] = [];
+  private responseDelaysMs: number[] = [];
+  private responseLossCount = 0;
   private submissionCount = 0;
 
   constructor(private readonly app: TestApp) {
@@ -30,11 +40,17 @@ export class FaultSimulation {
     );
     app.adapters.storage.shouldFailWrite = () =>
       this.writeFailures.shift() ?? false;
-    app.network.interceptor = async () => {
-      const outcome = this.requestOutcomes.shift();
-      if (outcome?.delayMs) {
-        await new Promise(resolve => setTimeout(resolve, outcome.delayMs));
+    app.adapters.storage.waitAfterWrite = () =>
+      waitForDelay(this.writeDelaysMs.shift());
+    app.network.waitBeforeResponse = () =>
+      waitForDelay(this.responseDelaysMs.shift());
+    app.network.interceptor = async ({route}) => {
+      if (this.responseLossCount > 0 && SAVE_ROUTE.test(route)) {
+        this.responseLossCount -= 1;
+        return 'lost_response';
       }
+      const outcome = this.requestOutcomes.shift();
+      await waitForDelay(outcome?.delayMs);
       return outcome?.fault;
     };
   }
@@ -71,7 +87,10 @@ export class FaultSimulation {
   /** Ends all faults. The current account must recover without a restart. */
   async drainAndCheck() {
     this.requestOutcomes = [];
+    this.responseLossCount = 0;
     this.writeFailures = [];
+    this.writeDelaysMs = [];
+    this.responseDelaysMs = [];
     this.app.process.cancelKill();
     await this.runStep({type: 'setOnline', isOnline: true});
     await this.checkCurrentAccount();
@@ -81,14 +100,9 @@ export class FaultSimulation {
 
   private async checkCurrentAccount() {
     await this.runStep({type: 'advanceTime', durationMs: DRAIN_DURATION_MS});
-    const {retryEntry, sendMyChanges} = this.app.services.records;
-    // "Send mine" meets a second conflict if the record changed again after the first.
-    for (const resolveProblem of [retryEntry, sendMyChanges, sendMyChanges]) {
-      const items = this.app.getItems().filter(item => item.needsAttention);
-      await this.attemptAction(
-        Promise.all(items.map(item => resolveProblem(item.id))),
-      );
-      await this.resumeSession();
+    // A resubmitted draft can meet a conflict, and "Send mine" a second one.
+    for (let roundIndex = 0; roundIndex < 3; roundIndex += 1) {
+      await this.runStep({type: 'resolveProblems'});
     }
     expect(this.app.getItems().filter(item => item.badge === 'queued')).toEqual(
       [],
@@ -107,6 +121,8 @@ export class FaultSimulation {
         return this.editEntry(step.entryIndex, step.photoCount);
       case 'delete':
         return this.deleteEntry(step.entryIndex);
+      case 'resolveProblems':
+        return this.resolveProblems();
       case 'changeOnServer':
       case 'deleteOnServer':
         return this.changeServerEntry(
@@ -124,10 +140,19 @@ export class FaultSimulation {
         );
       case 'setOnline':
         return this.app.setOnline(step.isOnline);
-      case 'disturbRequests':
+      case 'loseSaveResponses':
+        return (this.responseLossCount += step.responseCount);
+      case 'injectRequestFaults':
         return this.requestOutcomes.push(...step.outcomes);
       case 'failWrites':
         return this.writeFailures.push(...step.failures);
+      case 'delayWrites':
+        return this.writeDelaysMs.push(...step.delaysMs);
+      case 'delayResponses':
+        return this.responseDelaysMs.push(...step.delaysMs);
+      case 'killDuringLaunch':
+        void this.app.restart();
+        return this.app.process.killAfterCalls(step.callCount);
       case 'killAfterCalls':
         return this.app.process.killAfterCalls(step.callCount);
       case 'advanceTime':
@@ -176,8 +201,29 @@ export class FaultSimulation {
 
   private async editEntry(entryIndex: number, photoCount: number) {
     const id = this.model.selectEntry(entryIndex)?.id ?? '';
-    if (this.app.getItem(id)?.canEdit) {
-      await this.submitForm(this.app.services.forms.openForm(id)!, photoCount);
+    const {forms, records} = this.app.services;
+    if (this.app.getItem(id)?.canReturnToDraft) {
+      await this.attemptAction(records.returnToDraft(id));
+    }
+    const form = this.app.getItem(id)?.canEdit && forms.openForm(id);
+    if (form) {
+      await this.submitForm(form, photoCount);
+    }
+  }
+
+  /** Retries flagged photos, chooses "Send mine", and submits what was returned to draft. */
+  private async resolveProblems() {
+    const {forms, records} = this.app.services;
+    for (const {id} of this.app.getItems()) {
+      const item = this.app.getItem(id);
+      const form = item?.badge === 'draft' && forms.openForm(id);
+      if (item?.conflict) {
+        await this.attemptAction(records.sendMyChanges(id));
+      } else if (form) {
+        await this.submitForm(form, 0);
+      } else if (item?.needsAttention) {
+        await this.attemptAction(records.retryEntry(id));
+      }
     }
   }
 

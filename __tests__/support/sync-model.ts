@@ -59,6 +59,11 @@ export class SyncModel {
   checkFinalState(items: LogbookItem[]) {
     this.checkVisibleItems(items);
     this.entries.forEach(entry => this.checkServerEntry(entry));
+    // Every submission has unique notes.
+    const appliedNotes = this.serverLogbook.appliedSaves.map(
+      ({notes}) => notes,
+    );
+    expect(appliedNotes).toEqual([...new Set(appliedNotes)]);
     const describeEntries = (entries: Array<{id: string; notes: string}>) =>
       entries.map(({id, notes}) => `${id} ${notes}`).sort();
     const synchronizedItems = items.filter(
@@ -102,9 +107,7 @@ export class SyncModel {
       const photos = getFormPhotos(
         forms.find(form => form?.values.notes === serverEntry.notes),
       );
-      expect(serverEntry.photoIds).toEqual(
-        expect.arrayContaining(photos.map(photo => photo.id)),
-      );
+      expect(serverEntry.photoIds).toEqual(photos.map(photo => photo.id));
     }
   }
 }
