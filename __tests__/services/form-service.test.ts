@@ -64,7 +64,7 @@ describe('recovery copy', () => {
     expect(selectUnfinishedForms(app.state)).toHaveLength(2);
   });
 
-  test('does not come back through a late save after Submit', async () => {
+  test('is not restored by a late save after Submit', async () => {
     const form = await app.submitRecord({}, 1);
 
     await app.services.forms.saveRecoveryCopy(form);
@@ -144,6 +144,17 @@ describe('a Browser', () => {
     expect(app.adapters.files.relativePaths.size).toBe(1);
     await app.signOut();
     expect(app.getItems()).toEqual([]);
+  });
+
+  test('keeps unsaved changes to a draft after signing in', async () => {
+    const draft = buildRecordForm({notes: 'Saved'});
+    const form = changeValues(draft, {notes: 'Unsaved'});
+    await app.services.forms.saveDraft(draft);
+    await app.services.forms.saveRecoveryCopy(form);
+
+    await app.signIn();
+
+    expect(app.openRecordForm(form.id)).toEqual(form);
   });
 
   test('can sign in with a form open and submit it', async () => {

@@ -23,15 +23,18 @@ export async function adoptBrowserDrafts(
     browserRecovery.loadForms(),
   ]);
   const drafts = browserEntries.getEntries().flatMap(({draft}) => draft ?? []);
+  const forms = browserRecovery.getForms();
   for (const draft of drafts) {
     // A form that was open when its session expired left an older copy in the account.
-    await recovery.removeForm(draft.id);
+    if (!forms.some(form => form.id === draft.id)) {
+      await recovery.removeForm(draft.id);
+    }
     await entries.updateEntries([draft.id], entry =>
       isFormSuperseded(draft, entry) ? entry : saveDraft(entry, draft),
     );
     await browserEntries.updateEntries([draft.id], () => null);
   }
-  for (const form of browserRecovery.getForms()) {
+  for (const form of forms) {
     await recovery.adoptForm(form);
     await browserRecovery.removeForm(form.id);
   }
@@ -43,7 +46,7 @@ export async function removeCachedData(
   userId: string,
 ): Promise<void> {
   const storage = createAccountStorage(deviceStorage, userId);
-  // The cursor goes first, so that it never claims entries that are gone.
+  // The cursor is removed first, so that the feed delivers the removed entries again.
   await storage.removeMany([CURSOR_KEY, CARDS_KEY]);
   const entries = createEntryRepository(storage);
   await entries.loadEntries();
