@@ -13,6 +13,8 @@ export interface LogbookTotals {
   itemCount: number;
   draftCount: number;
   queuedCount: number;
+  /** Queued items without a flagged photo. */
+  sendableCount: number;
   attentionCount: number;
 }
 
@@ -29,7 +31,13 @@ export interface LogbookState {
 
 const INITIAL_STATE: LogbookState = {
   buckets: Array.from({length: BUCKET_COUNT}, () => ({})),
-  totals: {itemCount: 0, draftCount: 0, queuedCount: 0, attentionCount: 0},
+  totals: {
+    itemCount: 0,
+    draftCount: 0,
+    queuedCount: 0,
+    sendableCount: 0,
+    attentionCount: 0,
+  },
   recordCountByProject: Object.fromEntries(
     PROJECT_IDS.map(id => [id, 0]),
   ) as Record<ProjectId, number>,
@@ -58,6 +66,8 @@ function addToTotals(
   totals.itemCount += increment;
   totals.draftCount += item.badge === 'draft' ? increment : 0;
   totals.queuedCount += item.badge === 'queued' ? increment : 0;
+  totals.sendableCount +=
+    item.badge === 'queued' && !item.needsAttention ? increment : 0;
   totals.attentionCount += item.needsAttention ? increment : 0;
   if (isCountedRecord(item)) {
     recordCountByProject[item.projectId] += increment;

@@ -58,6 +58,7 @@ describe('logbook', () => {
       itemCount: 4,
       draftCount: 1,
       queuedCount: 1,
+      sendableCount: 1,
       attentionCount: 0,
     });
     expect(selectRecordCountByProject(app.state)).toMatchObject({
@@ -75,7 +76,7 @@ describe('logbook', () => {
     expect(app.getItem(id)).toBe(item);
   });
 
-  test('a hidden list catches up only when it becomes visible', async () => {
+  test('a hidden list is updated only when it becomes visible', async () => {
     await app.submitRecord();
     const {result, rerender} = renderHook(useLogbookItems, {
       initialProps: true,

@@ -48,8 +48,7 @@ function AttentionBanner({count}: {count: number}): ReactElement {
 function QueueBanner(): ReactElement | null {
   const {t} = useTranslation();
   const {account} = useServices();
-  const {queuedCount: count, attentionCount} =
-    useAppSelector(selectLogbookTotals);
+  const {sendableCount: count} = useAppSelector(selectLogbookTotals);
   const isConnected = useAppSelector(selectIsConnected);
   const isSending = useAppSelector(selectIsSending);
 
@@ -78,8 +77,7 @@ function QueueBanner(): ReactElement | null {
       />
     );
   }
-  // A record with a flagged photo is queued too, but the attention banner reports it.
-  return count > attentionCount ? (
+  return count > 0 ? (
     <ActionBanner
       tone="warning"
       icon={Clock}

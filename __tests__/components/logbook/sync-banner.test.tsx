@@ -46,6 +46,18 @@ test('"Retry now" sends a record that is in backoff', async () => {
   expect(screen.queryByText(/Uploads run/)).toBeNull();
 });
 
+test('a record that needs attention does not hide one that is in backoff', async () => {
+  const {id} = await app.submitRecord();
+  app.serverLogbook.deleteEntry(id);
+  await app.submitEdit(id, {notes: 'Edited'});
+  app.network.failRequests('POST /records', 'server_error');
+  await app.submitRecord();
+
+  await renderApp(app);
+
+  expect(screen.getByText(/^1 find is waiting/)).toBeVisible();
+});
+
 test('"Review" opens a record that the server refused', async () => {
   app.server.setRoute('POST /records', () =>
     createErrorResponse(422, 'validation_failed', {
