@@ -110,7 +110,7 @@ export function isSendable(entry: Entry): boolean {
   );
 }
 
-/** Whether `form` is a leftover copy of something that has since been submitted. */
+/** Whether `form` is a stale copy of an entry that has since been submitted. */
 export function isFormSuperseded(
   form: EntryForm,
   entry: Entry | null,

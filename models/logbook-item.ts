@@ -117,7 +117,7 @@ export function createLogbookItem(entry: Entry): LogbookItem | null {
     : createSurveyItem(entry, serverRecord);
 }
 
-/** Whether `item` counts in the user's totals: a record that is on the server or on its way. */
+/** Whether `item` counts in the user's totals: a record that is on the server or queued. */
 export function isCountedRecord(item: LogbookItem): item is RecordItem {
   return item.kind === 'record' && (item.isOnServer || item.badge === 'queued');
 }

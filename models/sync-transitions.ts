@@ -39,7 +39,7 @@ export function applyServerRecord(
   return isNewer ? {...entry, serverRecord} : entry;
 }
 
-/** Unacknowledged content outlives its record, to be offered as a new draft. */
+/** Unacknowledged content is kept after its record is deleted, to be offered as a new draft. */
 export function applyServerDeletion(entry: Entry | null): Entry | null {
   if (entry === null) {
     return null;
@@ -78,7 +78,7 @@ export function countPhotoFailure(
   });
 }
 
-/** For a failure that a retry cannot cure, such as a missing file. */
+/** For a non-retryable failure, such as a missing file. */
 export function flagPhoto(entry: QueuedSave, photoId: string): QueuedSave {
   return countPhotoFailure(entry, photoId, MAX_PHOTO_FAILURE_COUNT);
 }

@@ -67,7 +67,7 @@ export function createSessionManager(
     state.setValue({status: 'signed_in', user});
   }
 
-  // The credentials go last: after an interruption, the next refresh is refused and repeats this.
+  // Credentials are removed last: after an interruption, the refused refresh repeats the cleanup.
   async function clearSession(
     userId: string,
     reason: SessionEndReason,

@@ -77,7 +77,7 @@ test('an older version never replaces a newer one', async () => {
   expect(app.getItem(id)?.notes).toBe('New');
 });
 
-test('a page fetched before a deletion does not bring the record back', async () => {
+test('a page fetched before a deletion does not restore the record', async () => {
   const {id} = await app.submitRecord();
   freezeFeed();
   await app.services.records.deleteEntry(id);

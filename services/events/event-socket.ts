@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import type {AppConfig, NetworkAdapter, Unsubscribe} from '../adapters';
 
-// The server sends a heartbeat every 25 s. A mobile link can die without closing the socket.
+// The server sends a heartbeat every 25 s. A mobile link can fail without closing the socket.
 const INACTIVITY_TIMEOUT_MS = 60_000;
 
 const messageSchema = z.object({topics: z.array(z.string())});

@@ -50,7 +50,7 @@ export function deleteReleasedPhotos(
 }
 
 /**
- * Deletes the photo files that no stored value mentions. It searches the raw text, so the
+ * Deletes the photo files that no stored value references. It searches the raw text, so the
  * photos of other accounts and of unreadable entries are kept.
  */
 export async function deleteOrphanedPhotos(
@@ -64,7 +64,7 @@ export async function deleteOrphanedPhotos(
     const texts = Object.values(
       await storage.getMany(keys.slice(start, start + SCAN_BATCH_SIZE)),
     );
-    // A value that vanished may have moved to a key that this scan does not know.
+    // A value removed during the scan may have moved to a key that is not in `keys`.
     if (texts.includes(null)) {
       return;
     }

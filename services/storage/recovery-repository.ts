@@ -9,7 +9,7 @@ import {encodeDocument, readCachedDocument} from './stored-document';
 
 const RECOVERY_PREFIX = 'recovery/';
 
-/** Copies of open forms, which outlive the process but are not logbook entries. */
+/** Copies of open forms, which persist across restarts but are not logbook entries. */
 export interface RecoveryRepository {
   /** Emits when a form is added or removed, and not when its values change. */
   subscribe: Emitter<EntryForm[]>['subscribe'];
@@ -24,7 +24,7 @@ export interface RecoveryRepository {
 export function createRecoveryRepository(
   storage: StorageAdapter,
 ): RecoveryRepository {
-  // Null marks a removed form, so that a load in progress cannot bring it back.
+  // Null marks a removed form, so that a load in progress cannot restore it.
   const forms = new Map<string, EntryForm | null>();
   const storedForms = new Map<string, EntryForm | null>();
   const runExclusively = createKeyedMutex();

@@ -12,7 +12,7 @@ interface Job {
   /** Null while an attempt is running. */
   retryTimer: ReturnType<typeof setTimeout> | null;
   /** The backoff was overridden while the current attempt was running. */
-  shouldRetryAtOnce: boolean;
+  shouldRetryImmediately: boolean;
 }
 
 export interface ChangeQueue {
@@ -43,8 +43,8 @@ export function createChangeQueue(
   }
 
   function scheduleRetry(id: string, job: Job): void {
-    job.failureCount = job.shouldRetryAtOnce ? 0 : job.failureCount + 1;
-    const delayMs = job.shouldRetryAtOnce
+    job.failureCount = job.shouldRetryImmediately ? 0 : job.failureCount + 1;
+    const delayMs = job.shouldRetryImmediately
       ? 0
       : getRetryDelayMs(job.failureCount);
     job.retryTimer = setTimeout(() => {
@@ -59,7 +59,7 @@ export function createChangeQueue(
     const {signal} = job.controller;
     clearTimeout(job.retryTimer);
     job.retryTimer = null;
-    job.shouldRetryAtOnce = false;
+    job.shouldRetryImmediately = false;
     try {
       let entry = entries.getEntry(id);
       while (entry !== null && !signal.aborted) {
@@ -97,7 +97,7 @@ export function createChangeQueue(
         controller: new AbortController(),
         failureCount: 0,
         retryTimer: null,
-        shouldRetryAtOnce: false,
+        shouldRetryImmediately: false,
       };
       jobs.set(id, job);
       void runAttempt(id, job);
@@ -120,7 +120,7 @@ export function createChangeQueue(
       for (const [id, job] of selectedJobs) {
         job.failureCount = 0;
         if (job.retryTimer === null) {
-          job.shouldRetryAtOnce = true;
+          job.shouldRetryImmediately = true;
         } else {
           void runAttempt(id, job);
         }

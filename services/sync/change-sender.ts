@@ -64,7 +64,7 @@ export function createChangeSender(context: SyncContext): ChangeSender {
     entry: QueuedSave,
   ): Promise<SaveTransition> {
     const {record, unlockedCards} = await requestSave(api, entry);
-    // The draft is about to be dropped, so a 2xx status alone is not proof enough.
+    // The draft is about to be dropped, so a 2xx status alone is insufficient.
     if (record?.id !== entry.id) {
       throw new RequestError('unexpected_response');
     }

@@ -23,7 +23,7 @@ export type PhotoUploader = (
 
 type PhotoTransition = (entry: QueuedSave, photoId: string) => Entry | null;
 
-/** The transition for an `error` that a retry cannot cure. */
+/** The transition for a non-retryable `error`; null for any other. */
 function getRefusalTransition(error: unknown): PhotoTransition | null {
   if (hasErrorCode(error, 'record_deleted')) {
     return applyServerDeletion;

@@ -14,7 +14,7 @@ export interface SyncContext {
   cards: CardRepository;
   config: AppConfig;
   connectivity: ConnectivityService;
-  /** Ids known to be deleted, which a feed page fetched earlier must not bring back. */
+  /** Ids known to be deleted, which a feed page fetched earlier must not restore. */
   deletedIds: Set<string>;
   entries: EntryRepository;
   publishState: PublishState;
