@@ -1,5 +1,5 @@
-//! Usage: `time_photo_processing <image path> <run count>`. Prints each run's duration in
-//! milliseconds, one per line.
+//! Usage: `time_photo_processing <image path> <run count>`. Prints the total duration in
+//! milliseconds.
 
 use std::error::Error;
 use std::hint::black_box;
@@ -13,10 +13,10 @@ fn main() -> Result<(), Box<dyn Error>> {
         return Err("usage: time_photo_processing <image path> <run count>".into());
     };
     let bytes = std::fs::read(image_path)?;
+    let start_time = Instant::now();
     for _ in 0..run_count.parse::<u32>()? {
-        let start_time = Instant::now();
         black_box(photo_processing::process_photo(&bytes, MAX_SIDE_PX)?);
-        println!("{:.2}", start_time.elapsed().as_secs_f64() * 1000.0);
     }
+    println!("{:.2}", start_time.elapsed().as_secs_f64() * 1000.0);
     Ok(())
 }

@@ -11,7 +11,7 @@ use fast_image_resize::pixels::U8x3;
 use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::metadata::Orientation;
 use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Rgb, RgbImage, guess_format};
-use jpeg_encoder::{ColorType, Encoder};
+use libjpeg_turbo_rs::{PixelFormat, Subsampling, compress};
 
 const MAX_MEGAPIXELS: u64 = 50;
 const MAX_INPUT_SIDE_PX: u32 = 16_384;
@@ -106,9 +106,13 @@ fn get_dimensions(image: &RgbImage) -> (u16, u16) {
 
 fn encode_jpeg(image: &RgbImage) -> Vec<u8> {
     let (width, height) = get_dimensions(image);
-    let mut jpeg = Vec::new();
-    Encoder::new(&mut jpeg, JPEG_QUALITY)
-        .encode(image, width, height, ColorType::Rgb)
-        .expect("encoding a non-empty image to memory is infallible");
-    jpeg
+    compress(
+        image,
+        width.into(),
+        height.into(),
+        PixelFormat::Rgb,
+        JPEG_QUALITY,
+        Subsampling::S420,
+    )
+    .expect("encoding a non-empty image to memory is infallible")
 }

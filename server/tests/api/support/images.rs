@@ -1,5 +1,7 @@
 use image::RgbImage;
-use jpeg_encoder::{ColorType, Encoder};
+use libjpeg_turbo_rs::{Encoder, PixelFormat, SavedMarker};
+
+const APP1_MARKER: u8 = 0xE1;
 
 /// A uniformly grey JPEG.
 pub fn build_jpeg(width: u32, height: u32) -> Vec<u8> {
@@ -9,20 +11,15 @@ pub fn build_jpeg(width: u32, height: u32) -> Vec<u8> {
 
 /// Each of `app1_segments` becomes an APP1 segment, which is where EXIF and XMP are stored.
 pub fn encode_jpeg(image: &RgbImage, app1_segments: &[Vec<u8>]) -> Vec<u8> {
-    let mut jpeg = Vec::new();
-    let mut encoder = Encoder::new(&mut jpeg, 90);
+    let (width, height) = (image.width() as usize, image.height() as usize);
+    let mut encoder = Encoder::new(image, width, height, PixelFormat::Rgb).quality(90);
     for segment in app1_segments {
-        encoder.add_app_segment(1, segment.clone()).unwrap();
+        encoder = encoder.saved_marker(SavedMarker {
+            code: APP1_MARKER,
+            data: segment.clone(),
+        });
     }
-    encoder
-        .encode(
-            image,
-            image.width() as u16,
-            image.height() as u16,
-            ColorType::Rgb,
-        )
-        .unwrap();
-    jpeg
+    encoder.encode().unwrap()
 }
 
 /// A big-endian EXIF segment whose only tag is Orientation.
