@@ -1,5 +1,5 @@
 import type {RegionId} from './catalog';
-import {findMatches, getBestMatches} from './identification';
+import {findMatches, getBestMatches, MAX_RESULT_COUNT} from './identification';
 import type {Candidate, KeyAnswers} from './identification';
 import {
   CHARACTERS,
@@ -46,7 +46,6 @@ export interface KeyResult {
 }
 
 const QUESTIONS: KeyQuestion[] = [...CHARACTERS, 'length'];
-const MAX_RESULT_COUNT = 3;
 
 function mergeAnswers(steps: readonly KeyStep[]): KeyAnswers {
   return steps.reduce((answers, {answer}) => ({...answers, ...answer}), {});

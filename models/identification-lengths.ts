@@ -1,6 +1,6 @@
 import type {RegionId} from './catalog';
-import {findMatches, getBestMatches} from './identification';
-import type {KeyAnswers} from './identification';
+import {findMatches, getBestMatches, MAX_RESULT_COUNT} from './identification';
+import type {Candidate, KeyAnswers} from './identification';
 
 /** A range of soaked lengths. A null bound is open. */
 export interface LengthBand {
@@ -13,7 +13,6 @@ export interface LengthBand {
 interface RankedBand {
   minMm: number;
   lengthMm: number;
-  /** Equal for bands with the same best matches. */
   resultKey: string;
   bestCost: number;
   matchCount: number;
@@ -23,6 +22,15 @@ const BAND_EDGES_MM = [30, 40, 50, 60, 70, 80, 100, 120, 150, 180, 220];
 
 /** A soaked case is about a third longer than the same case dry. */
 const DRY_LENGTH_RATIO = 0.75;
+
+/** Is equal for rankings that have the same best matches and show the same species. */
+function getResultKey(matches: readonly Candidate[]): string {
+  return JSON.stringify(
+    [getBestMatches(matches), matches.slice(0, MAX_RESULT_COUNT)].map(
+      candidates => candidates.map(({speciesId}) => speciesId).sort(),
+    ),
+  );
+}
 
 /** Omits the bands that no species matches. */
 function rankBands(regionId: RegionId, keyAnswers: KeyAnswers): RankedBand[] {
@@ -36,11 +44,10 @@ function rankBands(regionId: RegionId, keyAnswers: KeyAnswers): RankedBand[] {
     if (matches[0] === undefined) {
       return [];
     }
-    const speciesIds = getBestMatches(matches).map(({speciesId}) => speciesId);
     return {
       minMm,
       lengthMm,
-      resultKey: speciesIds.sort().join(),
+      resultKey: getResultKey(matches),
       bestCost: matches[0].cost,
       matchCount: matches.length,
     };
@@ -56,7 +63,7 @@ function mergeBands(lower: RankedBand, upper: RankedBand): RankedBand {
 
 /**
  * Returns contiguous bands that cover every length. Adjacent bands with the
- * same best matches are merged, so the user measures no finer than necessary.
+ * same result are merged, so the user measures no finer than necessary.
  */
 export function getLengthBands(
   regionId: RegionId,

@@ -38,6 +38,8 @@ const LENGTH_TOLERANCE = 0.18;
 const TYPICAL_LENGTH_SPREAD = 0.1;
 /** Candidates whose costs differ by less than this fit equally well. */
 const COST_MARGIN = 0.25;
+/** The number of matches that the key's result shows. */
+export const MAX_RESULT_COUNT = 3;
 
 function getCharacterCost(
   answer: CharacterValue | undefined,

@@ -114,6 +114,21 @@ describe.each(REGION_IDS)('the key of %s', regionId => {
   );
 });
 
+describe('the length bands', () => {
+  it('keep a species for a case just beyond its documented range', () => {
+    const node = getKeyNode('nw_europe', [
+      {question: 'shape', answer: {shape: 'rectangular'}},
+      {question: 'horns', answer: {horns: 'short'}},
+    ]);
+
+    const option = node?.options.find(
+      ({lengthBand}) => lengthBand?.minMm === 150,
+    );
+
+    expect(option?.speciesIds).toEqual(['flapper-skate', 'blue-skate']);
+  });
+});
+
 describe('getKeyConfidence', () => {
   it('is sure of the only match when every question was answered', () => {
     const steps: KeyStep[] = [{question: 'shape', answer: {shape: 'spindle'}}];
