@@ -15,14 +15,21 @@ export interface FieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  /** For a narrow field whose parent shows `error` at full width. */
+  isErrorTextHidden?: boolean;
+  children: ReactNode;
+}
+
 export function Field({
   label,
   caption,
   hint,
   error,
   style,
+  isErrorTextHidden = false,
   children,
-}: FieldProps & {children: ReactNode}): ReactElement {
+}: FieldLayoutProps): ReactElement {
   return (
     <Column gap="xs" style={style}>
       <Row isJustified isWrapping>
@@ -36,8 +43,8 @@ export function Field({
         ) : null}
       </Row>
       {children}
-      <FieldError message={error} />
-      {hint ? (
+      {!isErrorTextHidden && <FieldError message={error} />}
+      {hint && !error ? (
         <AppText variant="small" color="muted">
           {hint}
         </AppText>

@@ -7,14 +7,12 @@ import type {FormService} from '../../services/form-service';
 import {useServices} from '../../store/hooks';
 import {MissingEntry} from '../logbook/MissingEntry';
 import type {ScreenProps} from '../navigation/routes';
-import {CountField} from './fields/CountField';
+import {CountAndTimeFields} from './fields/CountAndTimeFields';
 import {DetailFields} from './fields/DetailFields';
-import {FieldRow} from './fields/FieldRow';
 import {LocationField} from './fields/LocationField';
 import {NotesField} from './fields/NotesField';
 import {PhotosField} from './fields/PhotosField';
 import {SpeciesFields} from './fields/SpeciesFields';
-import {TimeField} from './fields/TimeField';
 import {FormLayout} from './FormLayout';
 import type {RecordFormParams} from './routes';
 import {useInitialForm} from './use-initial-form';
@@ -59,16 +57,13 @@ export function RecordFormScreen({
         projectId={projectId}
         identification={params.identification}
       />
-      <FieldRow>
-        <CountField
-          name="count"
-          label={t('records.fields.count')}
-          min={1}
-          max={maxCount}
-          dependentField={hasGroupSize ? 'details.groupSize' : undefined}
-        />
-        <TimeField />
-      </FieldRow>
+      <CountAndTimeFields
+        name="count"
+        label={t('records.fields.count')}
+        min={1}
+        max={maxCount}
+        dependentField={hasGroupSize ? 'details.groupSize' : undefined}
+      />
       <LocationField projectId={projectId} />
       <PhotosField />
       <DetailFields fields={detailFields} units={units} />

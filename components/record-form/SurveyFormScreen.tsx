@@ -8,12 +8,10 @@ import {useServices} from '../../store/hooks';
 import {AppText} from '../generic/AppText';
 import {MissingEntry} from '../logbook/MissingEntry';
 import type {ScreenProps} from '../navigation/routes';
-import {CountField} from './fields/CountField';
+import {CountAndTimeFields} from './fields/CountAndTimeFields';
 import {DurationField} from './fields/DurationField';
-import {FieldRow} from './fields/FieldRow';
 import {LocationField} from './fields/LocationField';
 import {NotesField} from './fields/NotesField';
-import {TimeField} from './fields/TimeField';
 import {FormLayout} from './FormLayout';
 import type {RecordFormRoutes} from './routes';
 import {useInitialForm} from './use-initial-form';
@@ -52,15 +50,12 @@ export function SurveyFormScreen({
         )}
       </AppText>
       <DurationField />
-      <FieldRow>
-        <CountField
-          name="searcherCount"
-          label={t('recordForm.survey.searcherCount')}
-          min={1}
-          max={LIMITS.maxSearcherCount}
-        />
-        <TimeField />
-      </FieldRow>
+      <CountAndTimeFields
+        name="searcherCount"
+        label={t('recordForm.survey.searcherCount')}
+        min={1}
+        max={LIMITS.maxSearcherCount}
+      />
       <LocationField projectId="eggcase" />
       <NotesField />
     </FormLayout>

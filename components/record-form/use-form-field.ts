@@ -2,35 +2,14 @@ import {useCallback} from 'react';
 import type {RefCallback} from 'react';
 import {useController} from 'react-hook-form';
 import type {FieldPathValue, RefCallBack} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {View} from 'react-native';
 
 import {useFormController} from './form-context';
 import type {FieldName, FormValues} from './form-context';
+import {useErrorText} from './use-error-text';
+import type {ErrorOptions} from './use-error-text';
 
-const CODES_WITH_OWN_MESSAGE = [
-  'ambiguous_number',
-  'exceeds_count',
-  'in_future',
-  'too_old',
-  'too_long',
-  'too_many',
-] as const;
-
-export interface FieldOptions {
-  /** Selects the message for validation codes that have none of their own. */
-  valueType:
-    | 'count'
-    | 'integer'
-    | 'decimal'
-    | 'choice'
-    | 'text'
-    | 'date'
-    | 'location'
-    | 'photo';
-  /** The limits that error messages name. Validation itself is in `models/`. */
-  min?: number;
-  max?: number;
+export interface FieldOptions extends ErrorOptions {
   /** Validated again whenever this field is. */
   dependentField?: FieldName;
 }
@@ -57,9 +36,8 @@ export interface FormField<Value> {
 /** Subscribes to one field, so that a change re-renders only the calling component. */
 export function useFormField<Name extends FieldName>(
   name: Name,
-  {valueType, min = 0, max = 0, dependentField}: FieldOptions,
+  {dependentField, ...errorOptions}: FieldOptions,
 ): FormField<FieldPathValue<FormValues, Name>> {
-  const {t} = useTranslation();
   const {methods, scroller, markEdited, updateRecoveryCopy} =
     useFormController();
   const {
@@ -89,14 +67,12 @@ export function useFormField<Name extends FieldName>(
     [fillValue, markEdited],
   );
 
-  const messageKey =
-    CODES_WITH_OWN_MESSAGE.find(code => code === error?.message) ?? valueType;
   return {
     value,
     changeValue,
     fillValue,
     focusRef,
-    error: error && t(`recordForm.errors.${messageKey}`, {min, max}),
+    error: useErrorText(error, errorOptions),
     containerProps: {
       ref: view => scroller.registerField(name, view),
       collapsable: false,

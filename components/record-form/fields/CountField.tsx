@@ -11,7 +11,7 @@ import type {FieldName} from '../form-context';
 import {useFormField} from '../use-form-field';
 import {NumberInput} from './NumberInput';
 
-interface CountFieldProps {
+export interface CountFieldProps {
   name: 'count' | 'searcherCount' | `details.${string}`;
   label: string;
   min: number;
@@ -19,6 +19,7 @@ interface CountFieldProps {
   /** Stepping below `min` clears the field. */
   isOptional?: boolean;
   dependentField?: FieldName;
+  isErrorTextHidden?: boolean;
 }
 
 export function CountField({
@@ -28,6 +29,7 @@ export function CountField({
   max,
   isOptional = false,
   dependentField,
+  isErrorTextHidden,
 }: CountFieldProps): ReactElement {
   const {t} = useTranslation();
   const field = useFormField(name, {
@@ -49,7 +51,10 @@ export function CountField({
 
   return (
     <View {...field.containerProps}>
-      <Field label={label} error={field.error}>
+      <Field
+        label={label}
+        error={field.error}
+        isErrorTextHidden={isErrorTextHidden}>
         <NumberInput
           label={label}
           field={field}

@@ -16,9 +16,15 @@ import {Field} from '../../generic/Field';
 import {Icon} from '../../generic/Icon';
 import {SelectButton} from '../../generic/SelectButton';
 import {usePlatformComponents} from '../../platform-components';
+import type {ErrorOptions} from '../use-error-text';
 import {useFormField} from '../use-form-field';
 import {useObservedAtFormatter} from '../use-observed-at-formatter';
 import {UtcOffsetButton} from './UtcOffsetButton';
+
+export const TIME_ERROR_OPTIONS: ErrorOptions = {
+  valueType: 'date',
+  max: LIMITS.maxObservationAgeYears,
+};
 
 interface TimePickerProps {
   observedAt: string;
@@ -58,13 +64,14 @@ function TimePicker({
   );
 }
 
-export function TimeField(): ReactElement {
+export function TimeField({
+  isErrorTextHidden,
+}: {
+  isErrorTextHidden?: boolean;
+}): ReactElement {
   const {t} = useTranslation();
   const formatObservedAt = useObservedAtFormatter();
-  const field = useFormField('observedAt', {
-    valueType: 'date',
-    max: LIMITS.maxObservationAgeYears,
-  });
+  const field = useFormField('observedAt', TIME_ERROR_OPTIONS);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = t('records.fields.observedAt');
   const valueText = formatObservedAt(field.value);
@@ -77,7 +84,10 @@ export function TimeField(): ReactElement {
   useImperativeHandle(field.focusRef, () => ({focus: openPicker}));
   return (
     <View {...field.containerProps}>
-      <Field label={label} error={field.error}>
+      <Field
+        label={label}
+        error={field.error}
+        isErrorTextHidden={isErrorTextHidden}>
         <SelectButton
           label={label}
           valueText={valueText}
