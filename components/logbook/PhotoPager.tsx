@@ -8,12 +8,10 @@ import type {PhotoReference} from '../../services/photo-service';
 import {createThemedStyles, radii, spacing} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Icon} from '../generic/Icon';
-import {PhotoViewer} from '../generic/PhotoViewer';
-import {RecordPhoto} from '../generic/RecordPhoto';
+import {PhotoButton} from '../generic/PhotoButton';
 import {Row} from '../generic/Row';
-import {Touchable} from '../generic/Touchable';
 
-const PAGE_ASPECT_RATIO = 16 / 9;
+const PAGE_ASPECT_RATIO = 3 / 2;
 
 /** Swipes through `photos` at the window's width. A press opens the full-size viewer. */
 export function PhotoPager({photos}: {photos: PhotoReference[]}): ReactElement {
@@ -21,7 +19,6 @@ export function PhotoPager({photos}: {photos: PhotoReference[]}): ReactElement {
   const styles = useStyles();
   const {width} = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const total = photos.length;
   return (
     <View>
@@ -34,14 +31,13 @@ export function PhotoPager({photos}: {photos: PhotoReference[]}): ReactElement {
         onScroll={({nativeEvent}) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }>
-        {photos.map((photo, index) => (
-          <Touchable
+        {photos.map(photo => (
+          <PhotoButton
             key={photo.id}
-            aria-label={t('common.photos.open', {number: index + 1, total})}
-            onPress={() => setViewerIndex(index)}
-            style={[styles.page, {height: width / PAGE_ASPECT_RATIO, width}]}>
-            <RecordPhoto photo={photo} />
-          </Touchable>
+            photo={photo}
+            photos={photos}
+            style={{height: width / PAGE_ASPECT_RATIO, width}}
+          />
         ))}
       </ScrollView>
       {total > 1 && (
@@ -55,24 +51,11 @@ export function PhotoPager({photos}: {photos: PhotoReference[]}): ReactElement {
           </AppText>
         </Row>
       )}
-      {viewerIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewerIndex}
-          onClose={() => setViewerIndex(null)}
-        />
-      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  page: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    gap: spacing.xs,
-    justifyContent: 'center',
-  },
   counter: {
     backgroundColor: colors.scrim,
     borderRadius: radii.round,
