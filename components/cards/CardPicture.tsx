@@ -9,7 +9,7 @@ import {findAdultImage} from '../species-guide/species-images';
 import {WaveEdge} from './WaveEdge';
 
 interface CardPictureProps {
-  card: Card;
+  card: Pick<Card, 'speciesId' | 'habitat'>;
   resolution: 'small' | 'full';
   aspectRatio: number;
   isLocked?: boolean;

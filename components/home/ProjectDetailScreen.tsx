@@ -4,9 +4,11 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useAppSelector} from '../../store/hooks';
 import {selectRecordCountByProject} from '../../store/logbook-selectors';
+import {spacing} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
 import {ButtonRow} from '../generic/ButtonRow';
@@ -19,6 +21,7 @@ import {ScreenTitle} from '../generic/ScreenTitle';
 import {Section} from '../generic/Section';
 import type {ScreenProps} from '../navigation/routes';
 import {useStartRecord} from '../onboarding/use-start-record';
+import {ProjectPicture} from './ProjectPicture';
 
 export function ProjectDetailScreen({
   navigation,
@@ -38,6 +41,7 @@ export function ProjectDetailScreen({
   };
   return (
     <Screen
+      layout="edgeToEdge"
       footer={
         <ButtonRow
           secondary={projectId === 'eggcase' ? identifyButton : undefined}
@@ -48,34 +52,41 @@ export function ProjectDetailScreen({
           }}
         />
       }>
-      <Row gap="md" isWrapping>
-        <ProjectTile projectId={projectId} />
-        <ScreenTitle title={name} />
-      </Row>
-      <AppText>{description}</AppText>
-      <Banner
-        tone={projectId}
-        icon={NotebookText}
-        message={
-          recordCount > 0
-            ? t('projects.recordCount', {count: recordCount})
-            : t('projects.noRecords')
-        }
-      />
-      <Section title={t('projects.whatToRecord')}>
-        <Column gap="md">
-          {checklist.map(text => (
-            <IconText key={text} icon={Check} text={text} />
-          ))}
-        </Column>
-      </Section>
-      <Section title={t('projects.safety')}>
-        <Column gap="md">
-          {advice.map(text => (
-            <IconText key={text} icon={LifeBuoy} tone="warning" text={text} />
-          ))}
-        </Column>
-      </Section>
+      <ProjectPicture projectId={projectId} />
+      <Column gap="lg" style={styles.content}>
+        <Row gap="md" isWrapping>
+          <ProjectTile projectId={projectId} />
+          <ScreenTitle title={name} />
+        </Row>
+        <AppText>{description}</AppText>
+        <Banner
+          tone={projectId}
+          icon={NotebookText}
+          message={
+            recordCount > 0
+              ? t('projects.recordCount', {count: recordCount})
+              : t('projects.noRecords')
+          }
+        />
+        <Section title={t('projects.whatToRecord')}>
+          <Column gap="md">
+            {checklist.map(text => (
+              <IconText key={text} icon={Check} text={text} />
+            ))}
+          </Column>
+        </Section>
+        <Section title={t('projects.safety')}>
+          <Column gap="md">
+            {advice.map(text => (
+              <IconText key={text} icon={LifeBuoy} tone="warning" text={text} />
+            ))}
+          </Column>
+        </Section>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.gutter, paddingTop: spacing.sm},
+});
