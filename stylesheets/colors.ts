@@ -81,7 +81,7 @@ export const darkTints: Tints = {
   primary: '#162732',
   warning: '#33280F',
   success: '#162A28',
-  danger: '#272327',
+  danger: '#381C1D',
   eggcase: '#1F2922',
   sighting: '#1B2634',
   basking: '#15292D',

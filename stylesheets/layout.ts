@@ -18,6 +18,9 @@ export const radii = {
 
 export const MIN_TARGET_SIZE = 48;
 
+/** Excludes the status bar. */
+export const HEADER_HEIGHT = 52;
+
 /** For map overlays and the revealed card only. */
 export const OVERLAY_SHADOW = '0 2px 10px rgba(6, 57, 90, 0.22)';
 

@@ -9,9 +9,9 @@ import {createObservedAt} from '../../models/observed-at';
 import {useAppSelector} from '../../store/hooks';
 import {selectLogbookItem} from '../../store/logbook-selectors';
 import {AppText} from '../generic/AppText';
-import {Column} from '../generic/Column';
 import {DateTile} from '../generic/DateTile';
 import {Icon} from '../generic/Icon';
+import {MediaRow} from '../generic/MediaRow';
 import {Panel} from '../generic/Panel';
 import {Row} from '../generic/Row';
 import {Touchable} from '../generic/Touchable';
@@ -38,8 +38,10 @@ export function UnlockedPanel({
   const panel = (
     <Panel>
       <Row gap="md">
-        <DateTile date={createObservedAt(Date.parse(unlockedAt))} />
-        <Column isFlexible>
+        <MediaRow
+          picture={
+            <DateTile date={createObservedAt(Date.parse(unlockedAt))} />
+          }>
           <AppText variant="label" color="primary">
             {t('cards.unlocked')}
           </AppText>
@@ -49,7 +51,7 @@ export function UnlockedPanel({
               {t('cards.viewRecord')}
             </AppText>
           )}
-        </Column>
+        </MediaRow>
         {record && <Icon source={ChevronRight} color="muted" />}
       </Row>
     </Panel>

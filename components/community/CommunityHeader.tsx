@@ -1,3 +1,4 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,6 +43,9 @@ function ProjectFilter({filters, onChange}: FilterProps): ReactElement {
         options={[null, ...PROJECT_IDS].map(id => ({
           value: id,
           label: getLabel(id),
+          icon: id
+            ? {source: projectIcons[id], color: id}
+            : {source: LayoutGrid},
         }))}
         value={projectId}
         onChange={id => onChange(changeProjectFilter(filters, id))}
@@ -92,7 +96,7 @@ export function CommunityHeader({
 }: CommunityHeaderProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Column style={styles.header}>
+    <Column gap="xs" style={styles.header}>
       <Column style={styles.title}>
         <ScreenTitle title={t('common.tabs.community')}>{children}</ScreenTitle>
       </Column>
@@ -117,7 +121,7 @@ export function CommunityHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: spacing.sm, paddingTop: spacing.md},
+  header: {paddingBottom: spacing.sm, paddingTop: spacing.gutter},
   title: {paddingHorizontal: spacing.gutter},
   filters: {
     alignItems: 'center',

@@ -18,6 +18,7 @@ import {Column} from '../generic/Column';
 import {useDialog} from '../generic/DialogProvider';
 import {Section} from '../generic/Section';
 import {useToast} from '../generic/ToastProvider';
+import {useConfirmation} from '../generic/use-confirmation';
 import {AbuseReportSheet} from './AbuseReportSheet';
 import {ModerationError} from './ModerationError';
 import type {ReportProps} from './routes';
@@ -49,7 +50,7 @@ export function ModerationActions(props: ReportProps): ReactElement {
   const {id, alias} = props.report;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const runSignedIn = useSignedInAction(props);
   const [requestHide, hideResult] = useHideReportMutation();
@@ -72,14 +73,12 @@ export function ModerationActions(props: ReportProps): ReactElement {
   }
 
   async function blockAlias(): Promise<void> {
-    const actionId = await showDialog({
+    const isConfirmed = await requestConfirmation({
       title: t('moderation.block.title', {alias}),
       message: t('moderation.block.message'),
-      actions: [
-        {id: 'block', label: t('moderation.block.confirm'), variant: 'danger'},
-      ],
+      confirm: t('moderation.block.confirm'),
     });
-    if (actionId === 'block' && !(await requestBlock(id)).error) {
+    if (isConfirmed && !(await requestBlock(id)).error) {
       closeReport(t('moderation.block.done', {alias}));
     }
   }

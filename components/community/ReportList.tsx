@@ -60,7 +60,11 @@ function EmptyList(props: ListPartProps): ReactElement | null {
     return <ErrorState onRetry={() => refetchList(props)} />;
   }
   if (statuses.includes('loading')) {
-    return <LoadingRows rowCount={6} />;
+    return (
+      <Column style={styles.loading}>
+        <LoadingRows rowCount={6} />
+      </Column>
+    );
   }
   if (search.pointsResult.points.length > 0) {
     return null;
@@ -131,6 +135,7 @@ export function ReportList({search}: {search: CommunitySearch}): ReactElement {
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.gutter},
   header: {paddingBottom: spacing.sm},
+  loading: {paddingTop: spacing.md},
   radiusControl: {flex: 1},
   footer: {paddingBottom: spacing.gutter, paddingTop: spacing.sm},
 });

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import LogoMark from '../../assets/icons/logo-mark.svg';
-import {createThemedStyles, spacing} from '../../stylesheets';
+import {HEADER_HEIGHT, createThemedStyles, spacing} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Avatar} from './Avatar';
 import {Icon} from './Icon';
@@ -70,7 +70,7 @@ export function AppHeader({
 
 const useStyles = createThemedStyles(({colors}) => ({
   header: {backgroundColor: colors.navigationBackground},
-  bar: {height: 52, paddingHorizontal: spacing.sm},
+  bar: {height: HEADER_HEIGHT, paddingHorizontal: spacing.sm},
   leading: {alignItems: 'flex-start', flex: 1},
   trailing: {alignItems: 'flex-end', flex: 1},
   profileButton: {alignItems: 'center', justifyContent: 'center'},

@@ -3,7 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {createThemedStyles, spacing, useTheme} from '../../stylesheets';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  createThemedStyles,
+  spacing,
+  useTheme,
+} from '../../stylesheets';
 import {usePlatformComponents} from '../platform-components';
 import type {MapProps} from '../platform-components';
 import {AppText} from './AppText';
@@ -21,7 +26,11 @@ export function AppMap(
     return (
       <View style={[StyleSheet.absoluteFill, styles.notice]}>
         <Icon source={MapIcon} size={24} color="muted" />
-        <AppText variant="small" color="muted" isCentered>
+        <AppText
+          variant="small"
+          color="muted"
+          isCentered
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('map.unavailable')}
         </AppText>
       </View>
@@ -42,6 +51,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
     gap: spacing.xs,
     justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
 }));

@@ -5,10 +5,13 @@ import {radii, spacing, useTheme} from '../../stylesheets';
 import type {Tone} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Column} from './Column';
-import {Icon} from './Icon';
 import type {IconSource} from './Icon';
+import {LeadingIcon} from './LeadingIcon';
 import {Row} from './Row';
 import {useAnnouncement} from './use-announcement';
+
+/** A full-width banner does not scroll, so it must leave room for a field above the keyboard. */
+const MAX_FULL_WIDTH_FONT_SCALE = 1.3;
 
 interface BannerProps {
   icon: IconSource;
@@ -34,10 +37,11 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const {tints} = useTheme();
+  const maxFontScale = isFullWidth ? MAX_FULL_WIDTH_FONT_SCALE : undefined;
   useAnnouncement(isAnnounced ? message : undefined);
   return (
     <Column
-      gap="xs"
+      gap="sm"
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[
         styles.banner,
@@ -45,12 +49,21 @@ export function Banner({
         {backgroundColor: tints[tone]},
       ]}>
       <Row>
-        <Icon source={icon} size={18} color={tone} />
-        <AppText variant="small" color={tone}>
+        <LeadingIcon
+          source={icon}
+          size={18}
+          color={tone}
+          maxFontScale={maxFontScale}
+        />
+        <AppText
+          variant="small"
+          color={tone}
+          maxFontSizeMultiplier={maxFontScale}>
           {title ? (
             <AppText
               variant="small"
               font="bold"
+              maxFontSizeMultiplier={maxFontScale}
               color={tone}>{`${title} `}</AppText>
           ) : null}
           {message}

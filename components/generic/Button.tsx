@@ -13,6 +13,7 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {IconSource} from './Icon';
 import {Touchable} from './Touchable';
+import {useIsCompact} from './use-is-compact';
 
 const BUTTON_HEIGHT = 52;
 
@@ -49,6 +50,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  // Large text needs the icon's width.
+  const isCompact = useIsCompact();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -58,7 +61,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}>
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {!isBusy && icon && <Icon source={icon} color={color} />}
+      {!isBusy && !isCompact && icon && <Icon source={icon} color={color} />}
       <AppText variant="name" color={color} isCentered>
         {label}
       </AppText>

@@ -57,7 +57,11 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  target: {justifyContent: 'center', maxWidth: '100%'},
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     backgroundColor: colors.surface,
     borderRadius: radii.round,

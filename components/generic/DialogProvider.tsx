@@ -1,6 +1,8 @@
 import {createContext, use, useCallback, useRef, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
+import {spacing} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import type {ButtonVariant} from './Button';
@@ -45,7 +47,9 @@ function Dialog({
       isVisible={result === undefined}
       onClose={() => closeDialog(null)}
       onHidden={() => onResult(result?.actionIndex ?? null)}>
-      <AppText color="muted">{message}</AppText>
+      <AppText color="muted" style={styles.message}>
+        {message}
+      </AppText>
       {actions.map((action, index) => (
         <Button
           key={action.id}
@@ -92,3 +96,7 @@ export function DialogProvider({
     </DialogContext>
   );
 }
+
+const styles = StyleSheet.create({
+  message: {marginBottom: spacing.sm},
+});

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {LeadingIcon} from './LeadingIcon';
 import {Row} from './Row';
 import {useAnnouncement} from './use-announcement';
 
@@ -13,7 +13,7 @@ export function FieldError({message}: {message?: string}): ReactElement | null {
   }
   return (
     <Row gap="xs" role="alert">
-      <Icon source={CircleAlert} size={16} color="danger" />
+      <LeadingIcon source={CircleAlert} size={16} color="danger" />
       <AppText variant="label" color="danger">
         {message}
       </AppText>

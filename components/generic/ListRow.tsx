@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../stylesheets';
 import {AppText} from './AppText';
-import {Column} from './Column';
+import {MediaRow} from './MediaRow';
 import {Touchable} from './Touchable';
 import {useIsCompact} from './use-is-compact';
 
@@ -42,12 +42,11 @@ export function ListRow({
   );
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {picture}
-      <Column gap="xs" isFlexible>
+      <MediaRow picture={picture} gap="xs">
         <AppText variant="name">{title}</AppText>
         {children}
         {isCompact && trailingText}
-      </Column>
+      </MediaRow>
       {!isCompact && trailingText}
       {accessory}
     </Touchable>

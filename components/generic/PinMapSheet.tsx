@@ -11,6 +11,7 @@ import {createViewport} from '../../models/viewport';
 import {useAppSelector} from '../../store/hooks';
 import {selectLanguage} from '../../store/selectors';
 import {MAX_COMPACT_FONT_SCALE, spacing} from '../../stylesheets';
+import {usePlatformComponents} from '../platform-components';
 import {AppMap} from './AppMap';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -20,6 +21,7 @@ import {Sheet} from './Sheet';
 import type {SheetProps} from './Sheet';
 import {TextField} from './TextField';
 import {useFallbackPosition} from './use-fallback-position';
+import {useIsCompact} from './use-is-compact';
 
 const PIN_SPAN_KM = 5;
 const FALLBACK_SPAN_KM = 150;
@@ -39,6 +41,8 @@ function PinEditor({
 }: PinEditorProps): ReactElement {
   const {t} = useTranslation();
   const language = useAppSelector(selectLanguage);
+  const isCompact = useIsCompact();
+  const hasMap = usePlatformComponents().Map !== null;
   const fallbackPosition = useFallbackPosition();
   const [position, setPosition] = useState(initialPosition);
   const [text, setText] = useState(position ? formatCoordinates(position) : '');
@@ -97,13 +101,15 @@ function PinEditor({
           accessibilityLabel={t('map.pinMapLabel')}
           onPress={movePin}
         />
-        <MapOverlay style={styles.hint}>
-          <AppText
-            variant="caption"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-            {t(position ? 'map.moveHint' : 'map.placeHint')}
-          </AppText>
-        </MapOverlay>
+        {hasMap && (
+          <MapOverlay style={styles.hint}>
+            <AppText
+              variant="caption"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {t(position ? 'map.moveHint' : 'map.placeHint')}
+            </AppText>
+          </MapOverlay>
+        )}
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -111,7 +117,12 @@ function PinEditor({
         contentContainerStyle={styles.controlsContent}>
         <TextField
           label={t('map.coordinates')}
-          placeholder={t('map.coordinatesExample')}
+          // At large text sizes, the hint would leave no room for the map.
+          hint={
+            isCompact
+              ? undefined
+              : t('map.coordinatesHint', {example: t('map.coordinatesExample')})
+          }
           error={error}
           value={text}
           autoCapitalize="characters"

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Column} from './Column';
+import {Icon} from './Icon';
 import type {Option} from './option';
 import {SelectionMark} from './SelectionMark';
 import {Touchable} from './Touchable';
@@ -38,6 +39,7 @@ export function RadioList<Value>({
               styles.option,
               isSelected && inputStyles.focused,
             ]}>
+            {option.icon && <Icon {...option.icon} />}
             <Column isFlexible>
               <AppText variant="value">{option.label}</AppText>
               {option.description ? (

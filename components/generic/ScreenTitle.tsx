@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {MIN_TARGET_SIZE, spacing} from '../../stylesheets';
 import {AppText} from './AppText';
 import {Badge} from './Badge';
 import {Row} from './Row';
@@ -21,7 +22,7 @@ export function ScreenTitle({
   const {formatNumber} = useFormatters();
   return (
     <Row isJustified isWrapping style={styles.row}>
-      <Row>
+      <Row style={styles.title}>
         <AppText role="heading" variant="title" color="primary">
           {title}
         </AppText>
@@ -33,5 +34,7 @@ export function ScreenTitle({
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: 40},
+  // The title is at the same height with or without a control beside it.
+  row: {marginVertical: -spacing.xs, minHeight: MIN_TARGET_SIZE},
+  title: {paddingVertical: spacing.xs},
 });

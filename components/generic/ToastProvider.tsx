@@ -3,7 +3,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {createThemedStyles, radii, spacing} from '../../stylesheets';
+import {
+  HEADER_HEIGHT,
+  createThemedStyles,
+  radii,
+  spacing,
+} from '../../stylesheets';
 import {AppText} from './AppText';
 import {useAnnouncement} from './use-announcement';
 
@@ -40,7 +45,10 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       {toast && (
         <View
           role="status"
-          style={[styles.toast, {top: insets.top + spacing.xs}]}>
+          style={[
+            styles.toast,
+            {top: insets.top + HEADER_HEIGHT + spacing.md},
+          ]}>
           <AppText variant="label" color="onNavigation" isCentered>
             {toast.message}
           </AppText>

@@ -3,7 +3,7 @@ import PlayingCardsFan from 'lucide-react-native/icons/playing-cards-fan';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import {sceneImages} from '../../assets/images/scenes.generated';
 import {CARDS} from '../../models/catalog';
@@ -24,11 +24,15 @@ import {UnfinishedForms} from '../record-form/UnfinishedForms';
 import {VerificationQueueLink} from '../verification/VerificationQueueLink';
 import {ProjectTiles} from './ProjectTiles';
 
+const HERO_DESIGN_WIDTH = 390;
+
 function Hero(): ReactElement {
   const {t} = useTranslation();
   const {Image} = usePlatformComponents();
   const {full, aspectRatio} =
     sceneImages[useTheme().isDark ? 'home-dark' : 'home-light'];
+  // The title shrinks with the picture, so that it stays clear of the shark.
+  const scale = Math.min(1, useWindowDimensions().width / HERO_DESIGN_WIDTH);
   return (
     <View style={{aspectRatio}}>
       <Image source={full} contentFit="cover" style={StyleSheet.absoluteFill} />
@@ -37,7 +41,7 @@ function Hero(): ReactElement {
         variant="title"
         color="primary"
         allowFontScaling={false}
-        style={styles.title}>
+        style={[styles.title, {transform: [{scale}]}]}>
         {t('home.title')}
       </AppText>
     </View>
@@ -82,7 +86,7 @@ export function HomeTab(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: {margin: spacing.gutter, maxWidth: 215},
+  title: {margin: spacing.gutter, maxWidth: 215, transformOrigin: 'left top'},
   content: {padding: spacing.gutter, paddingTop: spacing.sm},
   actions: {rowGap: spacing.sm},
   recordButton: {flexGrow: 20, paddingHorizontal: spacing.md},

@@ -49,6 +49,7 @@ export function QuestionStep({
       }}
       primary={{
         label: t('identify.next'),
+        variant: selectedAnswer === null ? 'tonal' : 'accent',
         isDisabled: selectedAnswer === null,
         onPress: () => keySteps.commitAnswer(question),
       }}

@@ -70,10 +70,10 @@ export function TabBar({
             </View>
             <AppText
               variant="caption"
-              font={isSelected ? 'bold' : 'regular'}
               color="onNavigation"
               allowFontScaling={false}
-              numberOfLines={1}>
+              numberOfLines={1}
+              style={styles.label}>
               {t(labelKey)}
             </AppText>
           </Touchable>
@@ -85,20 +85,22 @@ export function TabBar({
 
 const useStyles = createThemedStyles(({colors}) => ({
   bar: {backgroundColor: colors.navigationBackground, flexDirection: 'row'},
+  // A long label takes width from the short ones, so that it fits 320 dp.
   tab: {
     alignItems: 'center',
-    flex: 1,
+    flexGrow: 1,
     gap: 2,
     paddingBottom: spacing.xs,
     paddingTop: spacing.sm,
   },
+  label: {marginHorizontal: 2},
   pill: {
     alignItems: 'center',
     backgroundColor: colors.navigationBackground,
     borderRadius: radii.card,
     height: 32,
     justifyContent: 'center',
-    width: 56,
+    width: 52,
   },
   selectedPill: {backgroundColor: colors.onNavigation},
 }));

@@ -10,7 +10,13 @@ import {sceneImages} from '../../assets/images/scenes.generated';
 import {isConnectionError} from '../../services/api/request-error';
 import {useAppSelector, useServices} from '../../store/hooks';
 import {selectIsConnected} from '../../store/selectors';
-import {createThemedStyles, spacing} from '../../stylesheets';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  ThemeContext,
+  createThemedStyles,
+  lightTheme,
+  spacing,
+} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
 import {Banner} from '../generic/Banner';
 import {Button} from '../generic/Button';
@@ -75,58 +81,64 @@ export function SignInScreen({
         contentPosition="bottom"
         style={StyleSheet.absoluteFill}
       />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Column gap="xs" style={styles.brand}>
-          <Icon source={LogoMark} size={76} color="onNavigation" />
-          <AppText role="heading" variant="display" color="onNavigation">
-            {t('common.appName')}
-          </AppText>
-          <AppText
-            variant="section"
-            font="regular"
-            color="onNavigation"
-            isCentered>
-            {t(recordIntent ? 'onboarding.recordPrompt' : 'onboarding.tagline')}
-          </AppText>
-        </Column>
-        <View style={styles.mascotFrame}>
-          <Image
-            source={sceneImages.mascot.full}
-            contentFit="contain"
-            style={styles.mascot}
-          />
-        </View>
-        {failure && (
-          <Banner
-            isAnnounced
-            icon={CloudOff}
-            message={t(`onboarding.${failure}`)}
-          />
-        )}
-        <Button
-          label={t('onboarding.signIn')}
-          isBusy={isSigningIn}
-          onPress={signIn}
-        />
-        {failure && recordIntent && (
+      {/* The picture is the same in both themes. */}
+      <ThemeContext value={lightTheme}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Column gap="xs" style={styles.brand}>
+            <Icon source={LogoMark} size={76} color="onNavigation" />
+            <AppText role="heading" variant="display" color="onNavigation">
+              {t('common.appName')}
+            </AppText>
+            <AppText
+              variant="section"
+              font="regular"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              color="onNavigation"
+              isCentered>
+              {t(
+                recordIntent ? 'onboarding.recordPrompt' : 'onboarding.tagline',
+              )}
+            </AppText>
+          </Column>
+          <View style={styles.mascotFrame}>
+            <Image
+              source={sceneImages.mascot.full}
+              contentFit="contain"
+              style={styles.mascot}
+            />
+          </View>
+          {failure && (
+            <Banner
+              isAnnounced
+              icon={CloudOff}
+              message={t(`onboarding.${failure}`)}
+            />
+          )}
           <Button
-            variant="tonal"
-            label={t('onboarding.saveDraft')}
-            onPress={() =>
-              navigation.dispatch(createResetAction('Home', route.params))
-            }
+            label={t('onboarding.signIn')}
+            isBusy={isSigningIn}
+            onPress={signIn}
           />
-        )}
-        <Button
-          variant="inverse"
-          label={t('onboarding.continueSignedOut')}
-          isDisabled={isSigningIn}
-          onPress={continueSignedOut}
-        />
-        <AppText variant="small" color="onNavigation" isCentered>
-          {t('onboarding.accountNote')}
-        </AppText>
-      </ScrollView>
+          {failure && recordIntent && (
+            <Button
+              variant="tonal"
+              label={t('onboarding.saveDraft')}
+              onPress={() =>
+                navigation.dispatch(createResetAction('Home', route.params))
+              }
+            />
+          )}
+          <Button
+            variant="inverse"
+            label={t('onboarding.continueSignedOut')}
+            isDisabled={isSigningIn}
+            onPress={continueSignedOut}
+          />
+          <AppText variant="small" color="onNavigation" isCentered>
+            {t('onboarding.accountNote')}
+          </AppText>
+        </ScrollView>
+      </ThemeContext>
     </SafeAreaView>
   );
 }

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {useAppSelector} from '../../store/hooks';
 import {selectIsVerifier} from '../../store/selectors';
@@ -11,19 +12,25 @@ import {Icon} from '../generic/Icon';
 import {Row} from '../generic/Row';
 import {Screen} from '../generic/Screen';
 
+/** In a narrower header, only the badge's icon fits beside the logo. */
+const MIN_WIDTH_WITH_LABEL = 360;
+
 function StaffBadge(): ReactElement {
   const {t} = useTranslation();
+  const hasLabel = useWindowDimensions().width >= MIN_WIDTH_WITH_LABEL;
   return (
     <Row gap="xs" style={useStyles().badge}>
       <Icon source={ShieldCheck} size={14} color="onNavigation" />
-      <AppText
-        variant="caption"
-        font="bold"
-        color="onNavigation"
-        allowFontScaling={false}
-        numberOfLines={1}>
-        {t('verification.staff')}
-      </AppText>
+      {hasLabel && (
+        <AppText
+          variant="caption"
+          font="bold"
+          color="onNavigation"
+          allowFontScaling={false}
+          numberOfLines={1}>
+          {t('verification.staff')}
+        </AppText>
+      )}
     </Row>
   );
 }
@@ -50,6 +57,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   badge: {
     backgroundColor: colors.primaryDark,
     borderRadius: radii.round,
+    marginRight: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },

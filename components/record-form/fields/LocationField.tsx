@@ -21,8 +21,8 @@ import {AppText} from '../../generic/AppText';
 import {Button} from '../../generic/Button';
 import {Column} from '../../generic/Column';
 import {Field} from '../../generic/Field';
-import {Icon} from '../../generic/Icon';
 import {IconButton} from '../../generic/IconButton';
+import {LeadingIcon} from '../../generic/LeadingIcon';
 import {MapOverlay} from '../../generic/MapOverlay';
 import {MapPreview} from '../../generic/MapPreview';
 import {Panel} from '../../generic/Panel';
@@ -62,7 +62,7 @@ function GpsStatusText({status}: {status: GpsStatus}): ReactElement | null {
       {status === 'searching' ? (
         <ActivityIndicator color={colors.primary} />
       ) : (
-        <Icon source={LocateOff} color="warning" />
+        <LeadingIcon source={LocateOff} color="warning" />
       )}
       <Column isFlexible>
         <AppText variant="small">{t(`recordForm.location.${status}`)}</AppText>

@@ -35,8 +35,8 @@ body {
   overflow: clip;
 }
 
-/* A phone draws no focus ring around a text field. */
-#root :is(input, textarea) {
+/* A phone draws no focus ring around a text field. `:where` lets the app's own outline apply. */
+:where(input, textarea) {
   outline: none;
 }
 

@@ -5,7 +5,7 @@ export const legal = {
     unavailable: 'Geh online, um die Kontaktadresse zu sehen.',
   },
   terms: {
-    title: 'Nutzungsbedingungen',
+    title: 'Nutzungs\u00ADbedingungen',
     sections: [
       {
         heading: 'Mitmachen',

@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Tippe auf die Karte, um den Pin zu setzen',
   moveHint: 'Tippe auf die Karte oder halte und ziehe den Pin',
   coordinates: 'Oder Koordinaten eingeben',
+  coordinatesHint: 'Zum Beispiel {{example}}',
   coordinatesExample: '50.3652, -5.1504 oder 50 21.9 N 5 09.0 W',
   confirm: 'Diesen Ort verwenden',
   errors: {

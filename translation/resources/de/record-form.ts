@@ -48,7 +48,7 @@ export const recordForm = {
   },
   location: {
     accuracy: '{{coordinates}} · auf {{distance}} genau',
-    adjust: 'Zum Anpassen tippen',
+    adjust: 'Ort ändern',
     move: 'Pin verschieben',
     place: 'Pin setzen',
     useGps: 'Meine Position',
@@ -130,7 +130,7 @@ export const recordForm = {
   },
   result: {
     sending: {
-      title: 'Wird gesendet …',
+      title: 'Wird gesendet\u00A0…',
       message:
         'Auf deinem Handy ist schon alles gesichert. Du musst hier nicht warten.',
     },

@@ -21,7 +21,7 @@ export const speciesGuide = {
   status: 'Status',
   family: 'Familie',
   otherNames: 'Auch genannt',
-  recognition: 'Erkennungsmerkmale',
+  recognition: 'So erkennst du die Art',
   sensitive:
     'Zum Schutz dieser Art zeigt die Karte lebende Tiere und Eikapseln unter Wasser nur als Anzahl.',
   iucnCategories: {

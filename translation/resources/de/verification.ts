@@ -1,6 +1,6 @@
 export const verification = {
   title: 'Prüfliste',
-  staff: 'Projektteam',
+  staff: 'Team',
   waiting_one: '{{count, number}} Meldung wartet',
   waiting_other: '{{count, number}} Meldungen warten',
   failed:

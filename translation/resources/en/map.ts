@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Tap the map to place the pin',
   moveHint: 'Tap the map, or hold and drag the pin',
   coordinates: 'Or type coordinates',
+  coordinatesHint: 'For example {{example}}',
   coordinatesExample: '50.3652, -5.1504 or 50 21.9 N 5 09.0 W',
   confirm: 'Use this location',
   errors: {

@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Toca el mapa para poner el marcador',
   moveHint: 'Toca el mapa, o mantén pulsado el marcador y arrástralo',
   coordinates: 'O escribe las coordenadas',
+  coordinatesHint: 'Por ejemplo, {{example}}',
   coordinatesExample: '50.3652, -5.1504 o 50 21.9 N 5 09.0 O',
   confirm: 'Usar esta ubicación',
   errors: {

@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Touchez la carte pour placer le repère',
   moveHint: 'Touchez la carte, ou maintenez le repère pour le déplacer',
   coordinates: 'Ou saisissez les coordonnées',
+  coordinatesHint: 'Par exemple {{example}}',
   coordinatesExample: '50.3652, -5.1504 ou 50 21.9 N 5 09.0 O',
   confirm: 'Choisir ce lieu',
   errors: {

@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Tik op de kaart om de speld te plaatsen',
   moveHint: 'Tik op de kaart, of houd de speld vast en sleep',
   coordinates: 'Of typ coördinaten',
+  coordinatesHint: 'Bijvoorbeeld {{example}}',
   coordinatesExample: '50.3652, -5.1504 of 50 21.9 N 5 09.0 W',
   confirm: 'Deze locatie kiezen',
   errors: {

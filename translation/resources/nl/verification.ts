@@ -1,6 +1,6 @@
 export const verification = {
   title: 'Te beoordelen',
-  staff: 'Projectteam',
+  staff: 'Team',
   waiting_one: '{{count, number}} melding wacht',
   waiting_other: '{{count, number}} meldingen wachten',
   failed: 'Dat is niet gelukt. Controleer je bereik en probeer het opnieuw.',

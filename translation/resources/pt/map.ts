@@ -7,6 +7,7 @@ export const map = {
   placeHint: 'Toca no mapa para pôr o marcador',
   moveHint: 'Toca no mapa, ou mantém premido o marcador e arrasta-o',
   coordinates: 'Ou escreve as coordenadas',
+  coordinatesHint: 'Por exemplo, {{example}}',
   coordinatesExample: '50.3652, -5.1504 ou 50 21.9 N 5 09.0 O',
   confirm: 'Usar este local',
   errors: {
