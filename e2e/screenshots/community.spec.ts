@@ -6,19 +6,10 @@ import {
   test,
 } from '../support';
 import type {Phone} from '../support';
+import {selectRadius} from '../support/community';
 
 /** Far from the sample data, which other screenshots share. */
 const PEMBROKESHIRE = {lat: 51.78, lng: -5.1};
-
-async function selectRadius(phone: Phone, radiusKm: number) {
-  // At large text sizes, the choices are in a menu.
-  const menuButton = phone.getButton(/^\d+\skm$/);
-  await menuButton.or(phone.page.getByRole('radio')).first().waitFor();
-  if (await menuButton.isVisible()) {
-    await menuButton.click();
-  }
-  await phone.page.getByRole('radio', {name: `${radiusKm} km`}).click();
-}
 
 function tapMarker(
   phone: Phone,
@@ -41,7 +32,6 @@ test('map, list and filters', async ({openPhone, seedSampleData}) => {
   await captureScreen(phone, 'community-home-fallback');
   await phone.openTab('community');
   await selectRadius(phone, 50);
-  await captureScreen(phone, 'community-map');
   await phone.tapButton(t('community.list'));
   await captureScreen(phone, 'community-list');
   await phone.tapButton(t('community.allProjects'));
@@ -50,8 +40,6 @@ test('map, list and filters', async ({openPhone, seedSampleData}) => {
     .getByRole('radio', {name: t('projects.angling.name')})
     .click();
   await captureScreen(phone, 'community-list-counts');
-  await phone.openTab('home');
-  await captureScreen(phone, 'community-home');
 });
 
 test('pin cards and moderation', async ({createAccount, openPhone}) => {
@@ -162,4 +150,19 @@ test('empty, loading and offline', async ({openPhone}) => {
   await captureScreen(phone, 'community-map-panned');
   await phone.tapButton(t('community.list'));
   await captureScreen(phone, 'community-list-loading');
+});
+
+test('outdated reports', async ({createAccount, openPhone}) => {
+  const position = {lat: 54.49, lng: -0.61};
+  const author = await createAccount();
+  await author.createRecord({speciesId: 'thornback-ray', ...position});
+  const phone = await openPhone({position});
+  await phone.openTab('community');
+  await phone.getText(phone.t('community.reportCount', {count: 1})).waitFor();
+  await phone.page.route(/\/api\/community/, route =>
+    route.fulfill({status: 503}),
+  );
+  await author.createRecord(position);
+  await phone.getText(phone.t('community.outdated')).waitFor();
+  await captureScreen(phone, 'community-map-outdated');
 });

@@ -1,4 +1,4 @@
-import {captureScreen, expect, POSITIONS, test} from '../support';
+import {captureScreen, expect, test} from '../support';
 import type {Phone} from '../support';
 import {
   createSurvey,
@@ -6,6 +6,7 @@ import {
   getLogbookRow,
   openLogbookEntry,
 } from '../support/logbook';
+import {openRecordForm} from '../support/record-form';
 
 const THORNBACK_RAY = {speciesId: 'thornback-ray'};
 
@@ -18,8 +19,6 @@ test('logbook', async ({openPhone, seedSampleData}) => {
   const phone = await openPhone({account: {login: 'recorder1'}});
   const {page, t} = phone;
   await phone.openTab('logbook');
-  await captureScreen(phone, 'logbook-list');
-
   await getLogbookRow(phone, getThornbackName(phone)).click();
   await captureScreen(phone, 'logbook-record');
   await phone.tapButton(t('common.photos.open', {number: 1, total: 3}));
@@ -142,4 +141,39 @@ test('logbook with a failing upload', async ({createAccount, openPhone}) => {
     await removeButton.scrollIntoViewIfNeeded({timeout: 1500});
   }).toPass();
   await captureScreen(phone, 'logbook-record-flagged');
+});
+
+test('logbook with a draft', async ({createAccount, openPhone}) => {
+  const phone = await openPhone({account: await createAccount()});
+  const form = await openRecordForm(phone, 'eggcase');
+  await form.chooseSpecies('thornback-ray');
+  await form.saveDraft();
+  await phone.openTab('logbook');
+  await captureScreen(phone, 'logbook-draft');
+  await getLogbookRow(phone, getThornbackName(phone)).click();
+  await captureScreen(phone, 'logbook-record-draft');
+});
+
+test('verified record', async ({createAccount, openPhone}) => {
+  const account = await createAccount();
+  const record = await account.createRecord(THORNBACK_RAY);
+  await (await createAccount({role: 'verifier'})).verifyRecord(record);
+  const phone = await openPhone({account});
+  const {t} = phone;
+  await openLogbookEntry(phone, getThornbackName(phone));
+  await captureScreen(phone, 'logbook-record-verified');
+  await phone.tapButton(t('common.delete'));
+  await captureScreen(phone, 'logbook-prompt-delete');
+  await phone.tapButton(t('common.cancel'));
+
+  await phone.tapButton(t('logbook.actions.editRecord'));
+  await captureScreen(phone, 'logbook-prompt-verified');
+  await phone.tapButton(t('logbook.dialogs.editVerified.confirm'));
+  await phone.getText(t('recordForm.notices.verified')).waitFor();
+  await captureScreen(phone, 'form-verified');
+  await phone.tapButton(t('common.back'));
+
+  await account.requestJson('DELETE', `/records/${record.id}`);
+  await phone.getText(t('logbook.detail.missing.title')).waitFor();
+  await captureScreen(phone, 'logbook-record-missing');
 });

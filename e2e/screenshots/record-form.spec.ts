@@ -6,12 +6,6 @@ import {
   openRecordForm,
 } from '../support/record-form';
 
-async function scrollToText(phone: Phone, text: string) {
-  await phone
-    .getText(text)
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
-}
-
 async function captureResult(
   phone: Phone,
   status: 'sending' | 'submitted' | 'queued' | 'refused' | 'signedOut',
@@ -51,7 +45,7 @@ test('egg case form and its card', async ({createAccount, openPhone}) => {
 
   await form.enterCount(3);
   await phone.getField(t('records.fields.count')).blur();
-  await scrollToText(phone, t('recordForm.titles.eggcase'));
+  await phone.scrollToText(t('recordForm.titles.eggcase'));
   await captureScreen(phone, 'form-eggcase');
   await form.submit();
   await captureResult(phone, 'submitted', 'card');
@@ -73,7 +67,7 @@ test('project fields', async ({createAccount, openPhone}) => {
     if (projectId === 'angling') {
       await phone.getField(phone.t('records.details.lengthCm')).fill('145');
     }
-    await scrollToText(phone, phone.t('records.fields.notes'));
+    await phone.scrollToText(phone.t('records.fields.notes'));
     await captureScreen(phone, `form-${projectId}`);
   }
   await phone.getField(phone.t('records.fields.notes')).focus();
@@ -92,8 +86,12 @@ test('location states', async ({createAccount, openPhone}) => {
   await phone.tapButton(phone.t('common.close'));
   await captureScreen(phone, 'form-location-denied');
 
-  await phone.updateSettings({isLocationPermitted: true});
+  await phone.updateSettings({isLocationPermitted: true, isGpsSearching: true});
   await phone.tapButton(phone.t('recordForm.location.useGps'));
+  await phone.scrollToText(phone.t('recordForm.location.searching'));
+  await captureScreen(phone, 'form-location-searching');
+
+  await phone.updateSettings({isGpsSearching: false});
   await form.submit();
   await captureScreen(phone, 'form-location-unavailable');
 });

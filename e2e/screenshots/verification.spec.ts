@@ -123,6 +123,9 @@ test('queue, grid and recent decisions', async ({createAccount, openPhone}) => {
     t('verification.decisions.undo'),
     'verification-decisions',
   );
+  await phone.getText(t('speciesNames.undulate-ray')).click();
+  await captureScreen(phone, 'verification-record');
+  await phone.tapButton(t('common.back'));
   await phone.tapButton(t('common.back'));
 
   await editCount(recorder, record, 5);

@@ -25,6 +25,14 @@ export type PhoneOptions = Partial<DeviceSettings> &
   >;
 
 export const DEFAULT_VIEWPORT = {width: 390, height: 844};
+/** Excludes the screens that the navigator keeps mounted behind the current one. */
+export const CURRENT_SCREEN_SELECTOR =
+  ':not([aria-hidden=true] *, [inert] *):visible';
+
+/** The app animates from JavaScript, so an unchanged DOM means that its animations have ended. */
+const SETTLE_INTERVAL_MS = 150;
+/** The loading shimmer never ends. */
+const MAX_SETTLE_ATTEMPT_COUNT = 12;
 
 /** One installation of the app, with its own storage, keychain and browser cookies. */
 export class Phone {
@@ -40,11 +48,10 @@ export class Phone {
     );
   }
 
-  /** Ignores the screens that the navigator keeps mounted behind the current one. */
   getText(text: string | RegExp) {
     return this.page
       .getByText(text, {exact: true})
-      .and(this.page.locator(':visible:not([aria-hidden=true] *, [inert] *)'));
+      .and(this.page.locator(CURRENT_SCREEN_SELECTOR));
   }
 
   getButton(name: string | RegExp) {
@@ -59,12 +66,36 @@ export class Phone {
     await this.getButton(name).click();
   }
 
+  async scrollToText(text: string) {
+    await this.getText(text).evaluate(element =>
+      element.scrollIntoView({block: 'center'}),
+    );
+  }
+
   async openTab(
     tabName: 'home' | 'identify' | 'community' | 'logbook' | 'cards',
   ) {
     await this.page
       .getByRole('tab', {name: this.t(`common.tabs.${tabName}`)})
       .click();
+  }
+
+  /** Waits for animations to end and for images to load. */
+  async waitUntilSettled() {
+    let previousHtml = await this.page.content();
+    for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPT_COUNT; attempt += 1) {
+      await this.page.waitForTimeout(SETTLE_INTERVAL_MS);
+      const html = await this.page.content();
+      if (html === previousHtml) {
+        break;
+      }
+      previousHtml = html;
+    }
+    await this.page.waitForFunction(
+      () =>
+        document.querySelector('[data-loading=true]') === null &&
+        [...document.images].every(image => image.complete),
+    );
   }
 
   /** A cold start, which keeps stored data. Works offline. */

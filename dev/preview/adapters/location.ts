@@ -8,7 +8,10 @@ export const simulatedLocation: LocationAdapter = {
   requestPermission: async () => getSettings().isLocationPermitted,
   watchPosition(onFix, onError) {
     function reportPosition(): void {
-      const {isLocationPermitted, position} = getSettings();
+      const {isGpsSearching, isLocationPermitted, position} = getSettings();
+      if (isGpsSearching) {
+        return;
+      }
       if (!isLocationPermitted) {
         onError('permission_denied');
       } else if (position === null) {

@@ -10,6 +10,7 @@ import {updateSettings, useSettings} from './settings-store';
 const FRAME_HEIGHT_WITH_MARGIN_PX = 900;
 
 const SWITCH_SETTINGS = [
+  ['isGpsSearching', 'GPS still searching'],
   ['isLocationPermitted', 'Location permission'],
   ['isCameraPermitted', 'Camera permission'],
   ['isConnected', 'Connected'],

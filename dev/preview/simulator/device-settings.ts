@@ -5,6 +5,8 @@ import {POSITIONS} from '../../positions';
 export interface DeviceSettings {
   /** Null when the GPS has no fix. */
   position: Position | null;
+  /** The GPS reports neither a fix nor an error. */
+  isGpsSearching: boolean;
   isLocationPermitted: boolean;
   isCameraPermitted: boolean;
   isConnected: boolean;
@@ -28,6 +30,7 @@ export const SETTINGS_STORAGE_KEY = 'device-settings';
 
 export const DEFAULT_SETTINGS: DeviceSettings = {
   position: POSITIONS.cornwall,
+  isGpsSearching: false,
   isLocationPermitted: true,
   isCameraPermitted: true,
   isConnected: true,
