@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useDialog} from './DialogProvider';
 
 /** The returned function runs one action at a time, and reports its rejection as a storage failure. */
-export function useStorageAction(): (action: () => Promise<void>) => Promise<void> {
+export function useStorageAction(): (
+  action: () => Promise<void>,
+) => Promise<void> {
   const {t} = useTranslation();
   const showDialog = useDialog();
   const isRunning = useRef(false);

@@ -10,7 +10,8 @@ export function findControlProblems(
     // Unlike the bounding rectangle, these ignore a pressed control's scale.
     const {offsetWidth: width, offsetHeight: height} = control;
     return [
-      !control.matches('[role], button, input, select, textarea') && 'Control without a role',
+      !control.matches('[role], button, input, select, textarea') &&
+        'Control without a role',
       name.trim() === '' && 'Control without a name',
       Math.min(width, height) < minTargetSize &&
         `Control of ${width} x ${height} dp`,
