@@ -4,7 +4,7 @@ use std::time::Duration;
 use anyhow::Context;
 use apalis_postgres::PostgresStorage;
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{Connection, PgConnection, PgPool, PgTransaction};
+use sqlx::{Connection, Executor, PgConnection, PgPool, PgTransaction};
 
 use crate::http::middleware::REQUEST_TIMEOUT;
 
@@ -32,7 +32,7 @@ impl DatabaseConfig {
     /// Both ends give up on a connection that a failover or a network partition left half-open.
     pub async fn connect_with_timeouts(&self) -> anyhow::Result<PgPool> {
         let options = PgPoolOptions::new()
-            .after_connect(|connection, _| Box::pin(set_session_timeouts(connection)))
+            .after_connect(|connection, _| Box::pin(configure_session(connection)))
             .after_release(|connection, _| Box::pin(check_released_connection(connection)));
         self.open_pool(options).await
     }
@@ -45,6 +45,13 @@ impl DatabaseConfig {
             .await
             .context("cannot connect to PostgreSQL at DATABASE_URL")
     }
+}
+
+async fn configure_session(connection: &mut PgConnection) -> sqlx::Result<()> {
+    // The estimated cost of a community query grows with the table and not with the area. Above
+    // jit_above_cost, compiling it takes several times as long as running it.
+    connection.execute("SET jit = off").await?;
+    set_session_timeouts(connection).await
 }
 
 /// Without them, the transaction of a vanished instance keeps its user's row locked for hours.

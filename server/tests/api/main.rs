@@ -6,6 +6,7 @@ mod cards;
 mod change_feed;
 mod command_line;
 mod community;
+mod database_sessions;
 mod events;
 mod export;
 mod http;
