@@ -1,4 +1,3 @@
-import type {ReviewRecord} from '../../models/verification';
 import {RootStack} from '../navigation/root-stack';
 import {BatchScreen} from './BatchScreen';
 import {QueueScreen} from './QueueScreen';

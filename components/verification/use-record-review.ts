@@ -81,6 +81,6 @@ export function useRecordReview({
     hasFailed: error !== undefined && conflict === null,
     pendingAction,
     isLocked: isDelayed || pendingAction !== null,
-    performAction: action => void performAction(record, action),
+    performAction: action => performAction(record, action),
   };
 }

@@ -99,6 +99,6 @@ export function useReviewQueue(filter: QueueFilter): ReviewQueue {
       setSkippedIds([...skippedIds.filter(skippedId => skippedId !== id), id]);
       setSnapshot(undefined);
     },
-    reloadQueue: () => void refetch(),
+    reloadQueue: refetch,
   };
 }
