@@ -1,6 +1,7 @@
 import {queryDatabase} from '../dev/stack/database';
 import {expect, generateIsolatedPosition, test as baseTest} from './support';
 import type {Phone} from './support';
+import {getReportCountBadge} from './support/community';
 
 const NAMED_REPORT = /^Spotted ray.*loudmouth/;
 const OTHER_NAMED_REPORT = /^Blonde ray.*loudmouth/;
@@ -63,7 +64,7 @@ test('a hidden report disappears until it is shown again', async ({
   await phone.tapButton(NAMED_REPORT);
   await phone.tapButton('Hide this report');
 
-  await expect(phone.getText('2 reports')).toBeVisible();
+  await expect(getReportCountBadge(phone, 2)).toBeVisible();
   await expect(phone.getButton(NAMED_REPORT)).toBeHidden();
   await expect(phone.getButton(OTHER_NAMED_REPORT)).toBeVisible();
 
@@ -78,7 +79,7 @@ test('a blocked alias’s reports disappear until it is unblocked', async ({
   await phone.tapButton('Block this alias');
   await phone.tapButton('Block');
 
-  await expect(phone.getText('1 report')).toBeVisible();
+  await expect(getReportCountBadge(phone, 1)).toBeVisible();
   await expect(phone.getButton(OTHER_NAMED_REPORT)).toBeHidden();
   await expect(phone.getButton(ANONYMOUS_REPORT)).toBeVisible();
 

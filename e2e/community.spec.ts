@@ -1,4 +1,5 @@
 import {expect, generateIsolatedPosition, moveNorth, test} from './support';
+import {getReportCountBadge} from './support/community';
 
 const EGG_CASE_PIN = 'Egg cases: 1 report';
 
@@ -62,13 +63,13 @@ test('a signed-out map follows new and deleted records by itself', async ({
   const author = await createAccount();
   const phone = await openPhone({position});
   await phone.openTab('community');
-  await expect(phone.getText('0 reports')).toBeVisible();
+  await expect(getReportCountBadge(phone, 0)).toBeVisible();
 
   const record = await author.createRecord(moveNorth(position, 8));
   await expect(phone.getButton(EGG_CASE_PIN)).toBeVisible({timeout: 30_000});
 
   await author.requestJson('DELETE', `/records/${record.id}`);
-  await expect(phone.getText('0 reports')).toBeVisible({timeout: 30_000});
+  await expect(getReportCountBadge(phone, 0)).toBeVisible({timeout: 30_000});
 });
 
 test('the logbook shows a record from another device by itself', async ({
@@ -92,7 +93,7 @@ test('the map catches up on a record that arrived while the phone was offline', 
   const position = generateIsolatedPosition();
   const phone = await openPhone({position});
   await phone.openTab('community');
-  await expect(phone.getText('0 reports')).toBeVisible();
+  await expect(getReportCountBadge(phone, 0)).toBeVisible();
 
   await phone.goOffline();
   await (await createAccount()).createRecord(moveNorth(position, 8));
@@ -159,6 +160,6 @@ test('the list pages through every report and follows the species filter', async
     .getByRole('dialog')
     .getByRole('button', {name: /^Undulate ray/})
     .click();
-  await expect(phone.getText('1 report')).toBeVisible();
+  await expect(getReportCountBadge(phone, 1)).toBeVisible();
   await expect(phone.getButton(/^Undulate ray.*Anonymous/)).toBeInViewport();
 });

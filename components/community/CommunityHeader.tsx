@@ -9,7 +9,6 @@ import type {ProjectId} from '../../models/catalog';
 import {canFilterBySpecies, changeProjectFilter} from '../../models/community';
 import type {CommunityFilters} from '../../models/community';
 import {spacing} from '../../stylesheets';
-import {AppText} from '../generic/AppText';
 import {Chip} from '../generic/Chip';
 import {Column} from '../generic/Column';
 import {OptionSheet} from '../generic/OptionSheet';
@@ -98,7 +97,12 @@ export function CommunityHeader({
   return (
     <Column gap="xs" style={styles.header}>
       <Column style={styles.title}>
-        <ScreenTitle title={t('common.tabs.community')}>{children}</ScreenTitle>
+        <ScreenTitle
+          title={t('common.tabs.community')}
+          count={reportCount ?? undefined}
+          countLabel={t('community.reportCount', {count: reportCount ?? 0})}>
+          {children}
+        </ScreenTitle>
       </Column>
       <ScrollView
         horizontal
@@ -110,11 +114,6 @@ export function CommunityHeader({
         {canFilterBySpecies(filterProps.filters.projectId) && (
           <SpeciesFilter {...filterProps} />
         )}
-        {reportCount !== null && (
-          <AppText variant="small" color="muted" style={styles.count}>
-            {t('community.reportCount', {count: reportCount})}
-          </AppText>
-        )}
       </ScrollView>
     </Column>
   );
@@ -124,10 +123,7 @@ const styles = StyleSheet.create({
   header: {paddingBottom: spacing.sm, paddingTop: spacing.gutter},
   title: {paddingHorizontal: spacing.gutter},
   filters: {
-    alignItems: 'center',
-    flexGrow: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  count: {marginLeft: 'auto'},
 });

@@ -10,12 +10,14 @@ import {Row} from './Row';
 
 interface BadgeProps {
   label: string;
+  accessibilityLabel?: string;
   tone?: Tone;
   icon?: IconSource;
 }
 
 export function Badge({
   label,
+  accessibilityLabel,
   tone = 'primary',
   icon,
 }: BadgeProps): ReactElement {
@@ -23,7 +25,11 @@ export function Badge({
   return (
     <Row gap="xs" style={[styles.badge, {backgroundColor: tints[tone]}]}>
       {icon && <Icon source={icon} size={14} color={tone} />}
-      <AppText variant="caption" font="bold" color={tone}>
+      <AppText
+        variant="caption"
+        font="bold"
+        aria-label={accessibilityLabel}
+        color={tone}>
         {label}
       </AppText>
     </Row>

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.sm,
   },
-  secondary: {flexGrow: 1},
-  primary: {flexGrow: 6},
+  // The padding is a minimum, which lets longer translations share a line.
+  secondary: {flexGrow: 1, paddingHorizontal: spacing.md},
+  primary: {flexGrow: 3, paddingHorizontal: spacing.md},
 });

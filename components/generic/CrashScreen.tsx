@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles} from '../../stylesheets';
 import {Button} from './Button';
@@ -11,9 +11,14 @@ import {EmptyState} from './EmptyState';
 export function CrashScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
-    <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: insets.bottom},
+        ]}>
         <EmptyState
           scene="offline"
           title={t('common.crash.title')}

@@ -10,6 +10,8 @@ import {useFormatters} from './use-formatters';
 interface ScreenTitleProps {
   title: string;
   count?: number;
+  /** What screen readers say for `count`, when the title does not name what is counted. */
+  countLabel?: string;
   /** Shown at the trailing edge. */
   children?: ReactNode;
 }
@@ -17,6 +19,7 @@ interface ScreenTitleProps {
 export function ScreenTitle({
   title,
   count,
+  countLabel,
   children,
 }: ScreenTitleProps): ReactElement {
   const {formatNumber} = useFormatters();
@@ -26,7 +29,9 @@ export function ScreenTitle({
         <AppText role="heading" variant="title" color="primary">
           {title}
         </AppText>
-        {count !== undefined && <Badge label={formatNumber(count)} />}
+        {count !== undefined && (
+          <Badge label={formatNumber(count)} accessibilityLabel={countLabel} />
+        )}
       </Row>
       {children}
     </Row>

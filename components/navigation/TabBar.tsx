@@ -84,7 +84,11 @@ export function TabBar({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  bar: {backgroundColor: colors.navigationBackground, flexDirection: 'row'},
+  bar: {
+    backgroundColor: colors.navigationBackground,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+  },
   // A long label takes width from the short ones, so that it fits 320 dp.
   tab: {
     alignItems: 'center',

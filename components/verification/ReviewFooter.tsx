@@ -158,5 +158,5 @@ export function ReviewFooter({review, queue}: ReviewFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   buttons: {rowGap: spacing.sm},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: spacing.md},
 });

@@ -9,3 +9,8 @@ export async function selectRadius(phone: Phone, radiusKm: number) {
   }
   await phone.page.getByRole('radio', {name: `${radiusKm} km`}).click();
 }
+
+/** The badge beside the Community title. */
+export function getReportCountBadge({page, t}: Phone, count: number) {
+  return page.getByLabel(t('community.reportCount', {count}), {exact: true});
+}

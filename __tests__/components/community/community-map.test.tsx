@@ -204,7 +204,7 @@ describe('failures', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('1 report')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 report')).toBeOnTheScreen();
   });
 
   test('a failed update keeps the pins and says that they may be out of date', async () => {

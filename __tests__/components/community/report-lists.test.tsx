@@ -48,7 +48,7 @@ test('hidden tabs fetch a live update only when they are opened', async () => {
   expect(app.network.requests).toHaveLength(requestCount);
 
   await pressControl('tab', 'Community');
-  expect(screen.getByText('1 report')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 report')).toBeOnTheScreen();
 });
 
 test('a build without a map lists the reports and the counts', async () => {

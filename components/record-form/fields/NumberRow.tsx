@@ -3,7 +3,9 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import {Row} from '../../generic/Row';
 
-const INPUT_WIDTH = 112;
+const INPUT_WIDTH = 104;
+/** Four segments of the minimum target size, with their gaps. */
+const MIN_SELECTOR_WIDTH = 212;
 
 interface NumberRowProps {
   /** Sets the number without the keyboard. It wraps when the row is too narrow. */
@@ -23,5 +25,5 @@ export function NumberRow({selector, children}: NumberRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  selector: {flexBasis: 200, flexGrow: 1},
+  selector: {flexBasis: MIN_SELECTOR_WIDTH, flexGrow: 1},
 });

@@ -137,9 +137,9 @@ export const logbook = {
     related: 'Aus derselben Suche',
   },
   actions: {
-    editRecord: 'Meldung bearbeiten',
-    editSurvey: 'Suche bearbeiten',
-    editDraft: 'Entwurf abschließen',
+    editRecord: 'Bearbeiten',
+    editSurvey: 'Bearbeiten',
+    editDraft: 'Fertigstellen',
     returnToDraft: 'Zurück zum Entwurf',
     alreadySent:
       'Der Eintrag ist schon unterwegs. Sobald er angekommen ist, kannst du ihn bearbeiten.',

@@ -139,9 +139,9 @@ export const logbook = {
     related: 'De la même prospection',
   },
   actions: {
-    editRecord: 'Modifier l’observation',
-    editSurvey: 'Modifier la prospection',
-    editDraft: 'Finir le brouillon',
+    editRecord: 'Modifier',
+    editSurvey: 'Modifier',
+    editDraft: 'Compléter',
     returnToDraft: 'Remettre en brouillon',
     alreadySent:
       'Elle est déjà en route. Vous pourrez la modifier à son arrivée.',

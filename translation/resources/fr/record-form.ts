@@ -48,7 +48,7 @@ export const recordForm = {
   },
   location: {
     accuracy: '{{coordinates}} · à {{distance}} près',
-    adjust: 'Touchez pour ajuster',
+    adjust: 'Ajuster le lieu',
     move: 'Déplacer le repère',
     place: 'Placer le repère',
     useGps: 'Ma position',

@@ -137,8 +137,8 @@ export const logbook = {
     related: 'Van dezelfde zoektocht',
   },
   actions: {
-    editRecord: 'Melding bewerken',
-    editSurvey: 'Zoektocht bewerken',
+    editRecord: 'Bewerken',
+    editSurvey: 'Bewerken',
     editDraft: 'Concept afmaken',
     returnToDraft: 'Terug naar concept',
     alreadySent:
@@ -147,7 +147,7 @@ export const logbook = {
     sendMine: 'Mijne versturen',
     keepTheirs: 'Andere houden',
     discardChanges: 'Wijzigingen weggooien',
-    copyAsDraft: 'Kopiëren als concept',
+    copyAsDraft: 'Kopie als concept',
   },
   dialogs: {
     deleteRecord: {

@@ -46,7 +46,7 @@ export const recordForm = {
   },
   location: {
     accuracy: '{{coordinates}} · tot op {{distance}}',
-    adjust: 'Tik om aan te passen',
+    adjust: 'Plek aanpassen',
     move: 'Speld verplaatsen',
     place: 'Speld plaatsen',
     useGps: 'Mijn positie',
