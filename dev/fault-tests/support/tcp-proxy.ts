@@ -38,6 +38,7 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     noDelay: true,
   };
   const sockets: Socket[] = [];
+  let faultySockets: Socket[] = [];
   let connectionCount = 0;
   let currentFault: NetworkFault | null = null;
 
@@ -48,14 +49,27 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
 
   function startFault(fault: NetworkFault): void {
     currentFault = fault;
-    sockets.forEach(socket => applyFault(socket, fault));
+    faultySockets = [...sockets];
+    faultySockets.forEach(socket => applyFault(socket, fault));
+  }
+
+  // `pipe` does not forward the connection reset of a killed process.
+  function forwardTraffic(source: Socket, destination: Socket): void {
+    source.pipe(destination);
+    source.on('close', () => {
+      if (!faultySockets.includes(source)) {
+        destination.end();
+      }
+    });
   }
 
   const server = createServer({noDelay: true}, clientSocket => {
     connectionCount += 1;
     trackSocket(clientSocket);
     if (currentFault === null) {
-      clientSocket.pipe(trackSocket(connect(target))).pipe(clientSocket);
+      const targetSocket = trackSocket(connect(target));
+      forwardTraffic(clientSocket, targetSocket);
+      forwardTraffic(targetSocket, clientSocket);
     } else {
       applyFault(clientSocket, currentFault);
     }
