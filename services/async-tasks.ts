@@ -30,6 +30,32 @@ export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
   };
 }
 
+/** Resolves when `promise` settles or after `timeoutMs`, whichever is first. */
+function waitForSettlement(
+  promise: Promise<unknown>,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, timeoutMs);
+    void promise.catch(ignoreError).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
+/** Starts each task `intervalMs` after the previous one, or as soon as that one has settled. */
+export function createStaggeredRunner(
+  intervalMs: number,
+): <Result>(task: () => Promise<Result>) => Promise<Result> {
+  let nextStart: Promise<void> = Promise.resolve();
+  return task => {
+    const result = nextStart.then(task);
+    nextStart = nextStart.then(() => waitForSettlement(result, intervalMs));
+    return result;
+  };
+}
+
 export type KeyedMutex = <Result>(
   keys: string[],
   task: () => Promise<Result>,

@@ -74,8 +74,28 @@ test('uploads six photos at a time', async () => {
 
   await app.submitRecord({}, 5);
   await app.submitRecord({}, 5);
+  await jest.advanceTimersByTimeAsync(10_000);
 
   expect(app.network.getRequests('POST /photos')).toHaveLength(6);
+});
+
+test('starts concurrent uploads 100 ms apart', async () => {
+  app.network.holdRequests('POST /photos');
+
+  await app.submitRecord({}, 5);
+  await jest.advanceTimersByTimeAsync(250);
+
+  expect(app.network.getRequests('POST /photos')).toHaveLength(3);
+});
+
+test('does not start a waiting upload of a deleted record', async () => {
+  app.network.holdRequests('POST /photos');
+  const {id} = await app.submitRecord({}, 2);
+
+  await app.services.records.deleteEntry(id);
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(app.network.getRequests('POST /photos')).toHaveLength(1);
 });
 
 test('flags a photo after five failures and holds back its record', async () => {

@@ -102,6 +102,7 @@ test('a stalled record does not block a later one', async () => {
   await app.submitRecord({}, 1);
 
   const {id} = await app.submitRecord({}, 1);
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(app.serverLogbook.getRecords()).toMatchObject([{id}]);
 });

@@ -12,8 +12,12 @@ import {
 import {createAuthorizationHeaders} from '../api/api-client';
 import {hasErrorCode, isConnectionError} from '../api/request-error';
 import {MAX_CONCURRENT_UPLOADS, sendUpload} from '../api/upload-request';
+import {createStaggeredRunner} from '../async-tasks';
 import {updateQueuedSave} from './sync-context';
 import type {SyncContext} from './sync-context';
+
+/** Uploads that start together also end together, and the link idles while all await a response. */
+const UPLOAD_START_INTERVAL_MS = 100;
 
 /** Settles once every photo has. Rejects if one should be tried again later. */
 export type PhotoUploader = (
@@ -38,9 +42,16 @@ function getRefusalTransition(error: unknown): PhotoTransition | null {
     : null;
 }
 
+function assertNotAborted(signal: AbortSignal, photoId: string): void {
+  if (signal.aborted) {
+    throw new Error(`Upload of photo ${photoId} was cancelled`);
+  }
+}
+
 export function createPhotoUploader(context: SyncContext): PhotoUploader {
   const {adapters, api, config, connectivity} = context;
   const limitUploads = pLimit(MAX_CONCURRENT_UPLOADS);
+  const runStaggered = createStaggeredRunner(UPLOAD_START_INTERVAL_MS);
 
   // A lost signal says nothing about the photo, so a broken upload counts only if the API answers.
   async function isPhotoFailure(error: unknown): Promise<boolean> {
@@ -54,9 +65,7 @@ export function createPhotoUploader(context: SyncContext): PhotoUploader {
     {id, relativePath}: FormPhoto,
     signal: AbortSignal,
   ): Promise<PhotoTransition> {
-    if (signal.aborted) {
-      throw new Error(`Upload of photo ${id} was cancelled`);
-    }
+    assertNotAborted(signal, id);
     // Android would send a missing file as an empty one.
     if (
       relativePath === null ||
@@ -65,12 +74,15 @@ export function createPhotoUploader(context: SyncContext): PhotoUploader {
       return flagPhoto;
     }
     await api.runAuthorized(accessToken =>
-      sendUpload(adapters.upload, {
-        url: `${config.apiBaseUrl}/photos`,
-        headers: createAuthorizationHeaders(accessToken),
-        fields: {recordId: entry.id, photoId: id},
-        relativePath,
-        signal,
+      runStaggered(() => {
+        assertNotAborted(signal, id);
+        return sendUpload(adapters.upload, {
+          url: `${config.apiBaseUrl}/photos`,
+          headers: createAuthorizationHeaders(accessToken),
+          fields: {recordId: entry.id, photoId: id},
+          relativePath,
+          signal,
+        });
       }),
     );
     return markPhotoUploaded;
