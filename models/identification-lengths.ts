@@ -18,7 +18,8 @@ interface RankedBand {
   matchCount: number;
 }
 
-const BAND_EDGES_MM = [30, 40, 50, 60, 70, 80, 100, 120, 150, 180, 220];
+/** Is finest from 50 to 60 mm, where the ranges of the small skates overlap. */
+const BAND_EDGES_MM = [30, 40, 50, 55, 60, 70, 80, 100, 120, 150, 180, 220];
 
 /** A soaked case is about a third longer than the same case dry. */
 const DRY_LENGTH_RATIO = 0.75;
@@ -85,7 +86,7 @@ export function getLengthBands(
   }));
 }
 
-/** Rounds to 5 mm, which is as finely as anyone measures on a beach. */
+/** Rounds down to 5 mm, which is as finely as anyone measures on a beach. */
 export function getDryLengthMm(soakedLengthMm: number): number {
-  return Math.round((soakedLengthMm * DRY_LENGTH_RATIO) / 5) * 5;
+  return Math.floor((soakedLengthMm * DRY_LENGTH_RATIO) / 5) * 5;
 }

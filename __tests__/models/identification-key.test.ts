@@ -9,7 +9,10 @@ import {
   getKeyResult,
 } from '../../models/identification-key';
 import type {IdKeyNode, KeyStep} from '../../models/identification-key';
-import {getDryLengthMm} from '../../models/identification-lengths';
+import {
+  getDryLengthMm,
+  getLengthBands,
+} from '../../models/identification-lengths';
 import {REGION_IDS} from '../../models/regions';
 
 /** Returns every reachable state, including those after "can't tell". */
@@ -166,7 +169,15 @@ describe('getKeyConfidence', () => {
 });
 
 describe('getDryLengthMm', () => {
-  it('shortens a soaked length by a quarter, to the nearest 5 mm', () => {
-    expect([60, 70, 80].map(getDryLengthMm)).toEqual([45, 55, 60]);
+  it('shortens a soaked length by a quarter, rounded down to 5 mm', () => {
+    expect([60, 70, 80].map(getDryLengthMm)).toEqual([45, 50, 60]);
+  });
+
+  it.each(REGION_IDS)('keeps the bounds of the %s bands distinct', regionId => {
+    const dryBoundsMm = getLengthBands(regionId, {})
+      .flatMap(({maxMm}) => maxMm ?? [])
+      .map(getDryLengthMm);
+
+    expect([...new Set(dryBoundsMm)]).toEqual(dryBoundsMm);
   });
 });
