@@ -16,6 +16,8 @@ import type {EntryTransition} from './storage/entry-repository';
 /** Actions on a record or survey in the logbook. All work offline, and reject if storage fails. */
 export interface RecordService {
   deleteEntry(id: string): Promise<void>;
+  /** The logbook hides these entries, but the server may still have them. */
+  countUnsentDeletions(): number;
   /** Resolves to false if the request was sent in the meantime. */
   returnToDraft(id: string): Promise<boolean>;
   /** Overrides the backoff and retries flagged photos. */
@@ -51,6 +53,11 @@ export function createRecordService(
 
   return {
     deleteEntry: id => dropDraft(id, queueDelete),
+    countUnsentDeletions: () =>
+      accounts
+        .getAccount()
+        .entries.getLocallyChangedEntries()
+        .filter(entry => entry.pendingChange?.type === 'delete').length,
     discardMyChanges: id => dropDraft(id, discardDraft),
     removeFlaggedPhoto: (id, photoId) =>
       updateEntry(id, entry => removeFlaggedPhoto(entry, photoId)),

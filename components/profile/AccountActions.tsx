@@ -15,7 +15,7 @@ import {createResetAction} from '../onboarding/navigation-actions';
 export function AccountActions(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {auth} = useServices();
+  const {auth, records} = useServices();
   const requestConfirmation = useConfirmation();
   const runAction = useStorageAction();
   const showToast = useToast();
@@ -24,10 +24,16 @@ export function AccountActions(): ReactElement {
 
   function confirmSignOut(): Promise<boolean> {
     const title = t('profile.signOut.title');
-    return unsentCount > 0
+    const deletionCount = records.countUnsentDeletions();
+    const warnings = [
+      unsentCount > 0 && t('profile.signOut.unsent', {count: unsentCount}),
+      deletionCount > 0 &&
+        t('profile.signOut.unsentDeletions', {count: deletionCount}),
+    ].filter(Boolean);
+    return warnings.length > 0
       ? requestConfirmation({
           title,
-          message: t('profile.signOut.unsent', {count: unsentCount}),
+          message: warnings.join('\n\n'),
           confirm: t('profile.signOut.confirmUnsent'),
         })
       : requestConfirmation(

@@ -144,6 +144,18 @@ test('sign-out warns with the number of unsent finds', async () => {
   expect(screen.getByText(/2 finds haven’t been sent/)).toBeOnTheScreen();
 });
 
+test('sign-out warns that an unsent deletion leaves the find visible', async () => {
+  const recordId = addServerRecord(app);
+  await app.services.account.synchronize();
+  await app.setOnline(false);
+  await app.services.records.deleteEntry(recordId);
+  await openProfile();
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 deletion hasn’t been sent/)).toBeOnTheScreen();
+});
+
 test('a sign-out that could not be stored is reported', async () => {
   await openProfile();
   await pressButton('Sign out');

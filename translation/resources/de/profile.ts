@@ -45,6 +45,10 @@ export const profile = {
       '{{count, number}} Fund wurde noch nicht gesendet. Er bleibt auf diesem Handy und kann erst gesendet werden, wenn du dich wieder mit diesem Konto anmeldest.',
     unsent_other:
       '{{count, number}} Funde wurden noch nicht gesendet. Sie bleiben auf diesem Handy und können erst gesendet werden, wenn du dich wieder mit diesem Konto anmeldest.',
+    unsentDeletions_one:
+      '{{count, number}} Löschung wurde noch nicht gesendet. Andere können den Fund eventuell noch sehen, bis du dich hier wieder anmeldest.',
+    unsentDeletions_other:
+      '{{count, number}} Löschungen wurden noch nicht gesendet. Andere können die Funde eventuell noch sehen, bis du dich hier wieder anmeldest.',
     confirm: 'Jetzt abmelden',
     confirmUnsent: 'Trotzdem abmelden',
     done: 'Du bist abgemeldet',

@@ -31,6 +31,10 @@ export const profile = {
       '{{count, number}} find hasn’t been sent yet. It stays on this phone, and can only be sent when you sign in to this account again.',
     unsent_other:
       '{{count, number}} finds haven’t been sent yet. They stay on this phone, and can only be sent when you sign in to this account again.',
+    unsentDeletions_one:
+      '{{count, number}} deletion hasn’t been sent yet. Others may still see that find until you sign in here again.',
+    unsentDeletions_other:
+      '{{count, number}} deletions haven’t been sent yet. Others may still see those finds until you sign in here again.',
     confirm: 'Sign out now',
     confirmUnsent: 'Sign out anyway',
     done: 'You’re signed out',

@@ -45,6 +45,10 @@ export const profile = {
       '{{count, number}} hallazgo aún no se ha enviado. Se queda en este móvil y solo podrá enviarse cuando vuelvas a iniciar sesión con esta cuenta.',
     unsent_other:
       '{{count, number}} hallazgos aún no se han enviado. Se quedan en este móvil y solo podrán enviarse cuando vuelvas a iniciar sesión con esta cuenta.',
+    unsentDeletions_one:
+      '{{count, number}} eliminación aún no se ha enviado. Otras personas podrían seguir viendo ese hallazgo hasta que vuelvas a iniciar sesión aquí.',
+    unsentDeletions_other:
+      '{{count, number}} eliminaciones aún no se han enviado. Otras personas podrían seguir viendo esos hallazgos hasta que vuelvas a iniciar sesión aquí.',
     confirm: 'Sí, cerrar sesión',
     confirmUnsent: 'Cerrar igualmente',
     done: 'Has cerrado sesión',

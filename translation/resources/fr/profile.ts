@@ -45,6 +45,10 @@ export const profile = {
       '{{count, number}} observation n’a pas encore été envoyée. Elle reste sur ce téléphone et ne pourra partir que lorsque vous vous reconnecterez à ce compte.',
     unsent_other:
       '{{count, number}} observations n’ont pas encore été envoyées. Elles restent sur ce téléphone et ne pourront partir que lorsque vous vous reconnecterez à ce compte.',
+    unsentDeletions_one:
+      '{{count, number}} suppression n’a pas encore été envoyée. Cette observation peut rester visible jusqu’à ce que vous vous reconnectiez ici.',
+    unsentDeletions_other:
+      '{{count, number}} suppressions n’ont pas encore été envoyées. Ces observations peuvent rester visibles jusqu’à ce que vous vous reconnectiez ici.',
     confirm: 'Oui, me déconnecter',
     confirmUnsent: 'Me déconnecter quand même',
     done: 'Déconnexion effectuée',

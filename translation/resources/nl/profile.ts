@@ -44,6 +44,10 @@ export const profile = {
       '{{count, number}} vondst is nog niet verstuurd. Die blijft op deze telefoon en kan pas worden verstuurd als je weer inlogt met dit account.',
     unsent_other:
       '{{count, number}} vondsten zijn nog niet verstuurd. Ze blijven op deze telefoon en kunnen pas worden verstuurd als je weer inlogt met dit account.',
+    unsentDeletions_one:
+      '{{count, number}} verwijdering is nog niet verstuurd. Anderen kunnen die vondst mogelijk nog zien tot je hier weer inlogt.',
+    unsentDeletions_other:
+      '{{count, number}} verwijderingen zijn nog niet verstuurd. Anderen kunnen die vondsten mogelijk nog zien tot je hier weer inlogt.',
     confirm: 'Nu uitloggen',
     confirmUnsent: 'Toch uitloggen',
     done: 'Je bent uitgelogd',

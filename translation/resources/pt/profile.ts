@@ -44,6 +44,10 @@ export const profile = {
       '{{count, number}} achado ainda não foi enviado. Fica neste telemóvel e só pode ser enviado quando voltares a iniciar sessão nesta conta.',
     unsent_other:
       '{{count, number}} achados ainda não foram enviados. Ficam neste telemóvel e só podem ser enviados quando voltares a iniciar sessão nesta conta.',
+    unsentDeletions_one:
+      '{{count, number}} eliminação ainda não foi enviada. Esse achado pode continuar visível até voltares a iniciar sessão aqui.',
+    unsentDeletions_other:
+      '{{count, number}} eliminações ainda não foram enviadas. Esses achados podem continuar visíveis até voltares a iniciar sessão aqui.',
     confirm: 'Terminar agora',
     confirmUnsent: 'Terminar na mesma',
     done: 'Sessão terminada',
