@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import type {Card} from '../../models/catalog';
 import {createThemedStyles, radii, spacing} from '../../stylesheets';
@@ -9,6 +10,8 @@ import {Icon} from '../generic/Icon';
 import {PictureLabel} from '../generic/PictureLabel';
 import {Row} from '../generic/Row';
 import {Touchable} from '../generic/Touchable';
+import {useIsCompact} from '../generic/use-is-compact';
+import {useIsNarrow} from '../generic/use-is-narrow';
 import {useSpeciesName} from '../species-guide/use-species-name';
 import {formatCardNumber} from './card-number';
 import {CardPicture} from './CardPicture';
@@ -32,6 +35,9 @@ export function CardTile({
   const {t} = useTranslation();
   const styles = useStyles();
   const name = useSpeciesName()(card.speciesId);
+  // A compact collection has one column, so its tiles are wide.
+  const isCompact = useIsCompact();
+  const isSmallTile = useIsNarrow() && !isCompact;
   const isLocked = unlockedAt === undefined;
   const isNew =
     !isLocked && Date.now() - Date.parse(unlockedAt) < NEW_CARD_DURATION_MS;
@@ -51,16 +57,20 @@ export function CardTile({
         <Row isJustified>
           <PictureLabel label={formatCardNumber(card)} />
           {isNew && <PictureLabel label={t('cards.new')} isHighlighted />}
+          {isLocked && (
+            <View style={styles.lock}>
+              <Icon source={Lock} size={16} color="muted" />
+            </View>
+          )}
         </Row>
       </CardPicture>
-      <Row gap="xs" isJustified style={styles.caption}>
+      <Row style={styles.caption}>
         <AppText
-          variant="label"
+          variant={isSmallTile ? 'caption' : 'label'}
           font={isLocked ? 'semiBold' : 'bold'}
           color={isLocked ? 'muted' : 'text'}>
           {name}
         </AppText>
-        {isLocked && <Icon source={Lock} size={16} color="muted" />}
       </Row>
     </Touchable>
   );
@@ -75,5 +85,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     margin: TILE_MARGIN,
     overflow: 'hidden',
   },
+  lock: {marginRight: spacing.md},
   caption: {flexGrow: 1, paddingHorizontal: 10, paddingVertical: spacing.sm},
 }));

@@ -14,6 +14,7 @@ import {Column} from '../generic/Column';
 import {OptionSheet} from '../generic/OptionSheet';
 import {projectIcons} from '../generic/project-icons';
 import {ScreenTitle} from '../generic/ScreenTitle';
+import {useIsNarrow} from '../generic/use-is-narrow';
 import {SpeciesPickerSheet} from '../species-guide/SpeciesPickerSheet';
 import {useSpeciesName} from '../species-guide/use-species-name';
 
@@ -94,12 +95,14 @@ export function CommunityHeader({
   ...filterProps
 }: CommunityHeaderProps): ReactElement {
   const {t} = useTranslation();
+  // The count would wrap the title row, at the cost of the map's height.
+  const isNarrow = useIsNarrow();
   return (
     <Column gap="xs" style={styles.header}>
       <Column style={styles.title}>
         <ScreenTitle
           title={t('common.tabs.community')}
-          count={reportCount ?? undefined}
+          count={isNarrow ? undefined : (reportCount ?? undefined)}
           countLabel={t('community.reportCount', {count: reportCount ?? 0})}>
           {children}
         </ScreenTitle>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {LIMITS} from '../../models/catalog';
@@ -11,6 +11,8 @@ import {SegmentedControl} from '../generic/SegmentedControl';
 import {useIsCompact} from '../generic/use-is-compact';
 import {useDistanceFormatter} from './use-distance-text';
 import type {SearchArea} from './use-search-area';
+
+const TRACK_WIDTH = 200;
 
 interface RadiusControlProps {
   area: SearchArea;
@@ -22,6 +24,7 @@ export function RadiusControl({area, style}: RadiusControlProps): ReactElement {
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
   const isCompact = useIsCompact();
+  const {fontScale} = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const choiceProps = {
     label: t('community.radius'),
@@ -33,7 +36,9 @@ export function RadiusControl({area, style}: RadiusControlProps): ReactElement {
     onChange: area.setRadiusKm,
   };
   if (!isCompact) {
-    return <SegmentedControl {...choiceProps} style={style} />;
+    // Without a width, Yoga stretches the track around its growing segments.
+    const width = TRACK_WIDTH * Math.max(1, fontScale);
+    return <SegmentedControl {...choiceProps} style={[{width}, style]} />;
   }
   return (
     <View>

@@ -11,7 +11,7 @@ import {Row} from './Row';
 import {useAnnouncement} from './use-announcement';
 
 /** A full-width banner does not scroll, so it must leave room for a field above the keyboard. */
-const MAX_FULL_WIDTH_FONT_SCALE = 1.3;
+export const MAX_FULL_WIDTH_FONT_SCALE = 1.3;
 
 interface BannerProps {
   icon: IconSource;

@@ -40,6 +40,10 @@ export function ScreenTitle({
 
 const styles = StyleSheet.create({
   // The title is at the same height with or without a control beside it.
-  row: {marginVertical: -spacing.xs, minHeight: MIN_TARGET_SIZE},
+  row: {
+    alignContent: 'center',
+    marginVertical: -spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+  },
   title: {paddingVertical: spacing.xs},
 });

@@ -62,7 +62,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   toast: {
     backgroundColor: colors.primaryDark,
     borderRadius: radii.card,
+    justifyContent: 'center',
     left: spacing.gutter,
+    minHeight: 52,
     padding: spacing.md,
     pointerEvents: 'none',
     position: 'absolute',

@@ -7,7 +7,7 @@ import {AppText} from '../generic/AppText';
 import {Column} from '../generic/Column';
 import {Row} from '../generic/Row';
 import {SelectionMark} from '../generic/SelectionMark';
-import {useIsCompact} from '../generic/use-is-compact';
+import {useIsNarrow} from '../generic/use-is-narrow';
 import {SpeciesThumbnail} from '../species-guide/SpeciesThumbnail';
 import {useSpeciesName} from '../species-guide/use-species-name';
 
@@ -24,7 +24,7 @@ export function CandidateRow({
 }: CandidateRowProps): ReactElement {
   const {t} = useTranslation();
   const getSpeciesName = useSpeciesName();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   return (
     <Column gap="xs" style={styles.container}>
       <Row>
@@ -33,7 +33,7 @@ export function CandidateRow({
           projectId="eggcase"
           size={THUMBNAIL_SIZE}
         />
-        {!isCompact && (
+        {!isNarrow && (
           <SpeciesThumbnail speciesId={speciesId} size={THUMBNAIL_SIZE} />
         )}
         <Column isFlexible>

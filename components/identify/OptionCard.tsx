@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 import {spacing} from '../../stylesheets';
@@ -7,6 +7,7 @@ import {AppText} from '../generic/AppText';
 import {Column} from '../generic/Column';
 import {Row} from '../generic/Row';
 import {SelectionMark} from '../generic/SelectionMark';
+import {useIsNarrow} from '../generic/use-is-narrow';
 import {OptionFrame} from './OptionFrame';
 
 interface OptionCardProps {
@@ -28,12 +29,15 @@ export function OptionCard({
   thumbnail,
   ...frameProps
 }: OptionCardProps): ReactElement {
+  const isMarkOnPicture = useIsNarrow() && Boolean(picture);
+  const mark = <SelectionMark isSelected={frameProps.isSelected} />;
   return (
     <OptionFrame
       {...frameProps}
       aria-label={label}
       accessibilityHint={description}>
       {picture}
+      {isMarkOnPicture && <View style={styles.pictureMark}>{mark}</View>}
       <Row style={styles.caption}>
         {thumbnail}
         <Column isFlexible>
@@ -44,13 +48,14 @@ export function OptionCard({
             </AppText>
           ) : null}
         </Column>
-        <SelectionMark isSelected={frameProps.isSelected} />
+        {!isMarkOnPicture && mark}
       </Row>
     </OptionFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  pictureMark: {position: 'absolute', right: spacing.sm, top: spacing.sm},
   caption: {
     flexGrow: 1,
     minHeight: 52,

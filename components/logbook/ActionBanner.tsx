@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {spacing, useTheme} from '../../stylesheets';
 import type {Tone} from '../../stylesheets';
 import {AppText} from '../generic/AppText';
-import {Banner} from '../generic/Banner';
+import {Banner, MAX_FULL_WIDTH_FONT_SCALE} from '../generic/Banner';
 import {Column} from '../generic/Column';
 import type {IconSource} from '../generic/Icon';
 import {Row} from '../generic/Row';
@@ -33,6 +33,7 @@ export function ActionBanner({
       <AppText
         variant="label"
         font="bold"
+        maxFontSizeMultiplier={MAX_FULL_WIDTH_FONT_SCALE}
         color={bannerProps.tone}
         style={styles.actionLabel}>
         {actionLabel}

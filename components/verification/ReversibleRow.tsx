@@ -4,7 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Button} from '../generic/Button';
 import {Column} from '../generic/Column';
 import {Row} from '../generic/Row';
-import {useIsCompact} from '../generic/use-is-compact';
+import {useIsNarrow} from '../generic/use-is-narrow';
 
 interface ReversibleRowProps {
   actionLabel: string;
@@ -14,18 +14,18 @@ interface ReversibleRowProps {
   children: ReactNode;
 }
 
-/** A list row with a button that reverses it, beside the row or under it at large text sizes. */
+/** A list row with a button that reverses it, beside the row or under it in a narrow window. */
 export function ReversibleRow({
   actionLabel,
   onReverse,
   isDisabled,
   children,
 }: ReversibleRowProps): ReactElement {
-  const isCompact = useIsCompact();
-  const Container = isCompact ? Column : Row;
+  const isNarrow = useIsNarrow();
+  const Container = isNarrow ? Column : Row;
   return (
     <Container>
-      <Column isFlexible={!isCompact}>{children}</Column>
+      <Column isFlexible={!isNarrow}>{children}</Column>
       {onReverse && (
         <Button
           variant="text"

@@ -1,7 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {useAppSelector} from '../../store/hooks';
 import {selectIsVerifier} from '../../store/selectors';
@@ -11,13 +10,11 @@ import {EmptyState} from '../generic/EmptyState';
 import {Icon} from '../generic/Icon';
 import {Row} from '../generic/Row';
 import {Screen} from '../generic/Screen';
-
-/** In a narrower header, only the badge's icon fits beside the logo. */
-const MIN_WIDTH_WITH_LABEL = 360;
+import {useIsNarrow} from '../generic/use-is-narrow';
 
 function StaffBadge(): ReactElement {
   const {t} = useTranslation();
-  const hasLabel = useWindowDimensions().width >= MIN_WIDTH_WITH_LABEL;
+  const hasLabel = !useIsNarrow();
   return (
     <Row gap="xs" style={useStyles().badge}>
       <Icon source={ShieldCheck} size={14} color="onNavigation" />

@@ -6,7 +6,7 @@ import {
   test,
 } from '../support';
 import type {Phone} from '../support';
-import {getReportCountBadge, selectRadius} from '../support/community';
+import {selectRadius} from '../support/community';
 
 /** Far from the sample data, which other screenshots share. */
 const PEMBROKESHIRE = {lat: 51.78, lng: -5.1};
@@ -158,7 +158,10 @@ test('outdated reports', async ({createAccount, openPhone}) => {
   await author.createRecord({speciesId: 'thornback-ray', ...position});
   const phone = await openPhone({position});
   await phone.openTab('community');
-  await getReportCountBadge(phone, 1).waitFor();
+  const project = phone.t('projects.eggcase.name');
+  await phone
+    .getButton(phone.t('community.markers.pin', {project, count: 1}))
+    .waitFor();
   await phone.page.route(/\/api\/community/, route =>
     route.fulfill({status: 503}),
   );

@@ -6,7 +6,7 @@ test('profile', async ({openPhone, seedSampleData}) => {
   const {t} = phone;
   await phone.tapButton(t('common.profile'));
   await captureScreen(phone, 'profile');
-  await phone.getText(t('projects.eggcase.name')).scrollIntoViewIfNeeded();
+  await phone.scrollToText(t('projects.eggcase.name'));
   await captureScreen(phone, 'profile-statistics');
 
   await phone.tapButton(t('profile.edit'));

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Column} from '../../generic/Column';
 import {FieldError} from '../../generic/FieldError';
 import {Row} from '../../generic/Row';
-import {useIsCompact} from '../../generic/use-is-compact';
+import {useIsNarrow} from '../../generic/use-is-narrow';
 import {useFormController} from '../form-context';
 import type {FieldName} from '../form-context';
 import {useErrorText} from '../use-error-text';
@@ -23,10 +23,10 @@ function RowError({
   return <FieldError message={useErrorText(get(errors, name), options)} />;
 }
 
-/** Side by side with full-width error messages, or stacked when the text is large. */
+/** Side by side with full-width error messages, or stacked in a narrow window. */
 export function CountAndTimeFields(countProps: CountFieldProps): ReactElement {
   const {name, min, max} = countProps;
-  if (useIsCompact()) {
+  if (useIsNarrow()) {
     return (
       <Column gap="lg">
         <CountField {...countProps} />

@@ -1,6 +1,6 @@
 export const map = {
   label: 'Karte',
-  unavailable: 'Die Karte ist nicht verfügbar',
+  unavailable: 'Karte nicht verfügbar',
   pin: 'Fundort',
   pinMapTitle: 'Wo war das?',
   pinMapLabel: 'Karte zum Setzen des Pins',
