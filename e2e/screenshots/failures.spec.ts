@@ -1,6 +1,12 @@
+import {runServerCommand} from '../../dev/stack/stack-info';
 import {captureScreen, test} from '../support';
 import {openRecordForm} from '../support/record-form';
-import {failStorageListing, failStorageWrites} from '../support/storage-faults';
+import {
+  failStorageListing,
+  failStorageWrites,
+  storeUnreadableEntry,
+} from '../support/storage-faults';
+import {openQueue} from '../support/verification';
 
 test('expired session', async ({createAccount, openPhone}) => {
   const phone = await openPhone({account: await createAccount()});
@@ -96,4 +102,34 @@ test('profile changes without a signal', async ({createAccount, openPhone}) => {
   await phone.tapButton(t('profile.deletion.confirm'));
   await phone.getText(t('profile.deletion.failed')).waitFor();
   await captureScreen(phone, 'profile-delete-failed');
+});
+
+test('logbook with an unreadable entry and a failed refresh', async ({
+  createAccount,
+  openPhone,
+}) => {
+  const account = await createAccount();
+  await account.createRecord({speciesId: 'spotted-ray', count: 7});
+  const phone = await openPhone({account});
+  await phone.openTab('logbook');
+  await phone.getText('×7').waitFor();
+
+  await storeUnreadableEntry(phone, account.user.id);
+  await phone.page.route('**/api/records?*', route =>
+    route.fulfill({status: 503}),
+  );
+  await phone.restartApp();
+  await phone.openTab('logbook');
+  await phone.getText(phone.t('logbook.refreshFailed')).waitFor();
+  await captureScreen(phone, 'logbook-unreadable');
+});
+
+test('revoked verifier role', async ({createAccount, openPhone, stack}) => {
+  const account = await createAccount({role: 'verifier'});
+  const phone = await openPhone({account});
+  await openQueue(phone);
+
+  await runServerCommand(stack, ['revoke-role', account.user.id]);
+  await phone.getText(phone.t('verification.staffOnly.title')).waitFor();
+  await captureScreen(phone, 'verification-staff-only');
 });

@@ -16,3 +16,18 @@ export async function failStorageWrites({page}: Phone) {
 export async function failStorageListing({page}: Phone) {
   await page.addInitScript(breakObjectStoreMethod, 'getAllKeys' as const);
 }
+
+export async function storeUnreadableEntry({page}: Phone, userId: string) {
+  await page.evaluate(
+    key =>
+      new Promise(resolve => {
+        const request = indexedDB.open('storage');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('items', 'readwrite');
+          transaction.objectStore('items').put('{"truncated', key);
+          transaction.oncomplete = resolve;
+        };
+      }),
+    `account/${userId}/entry/${crypto.randomUUID()}`,
+  );
+}
