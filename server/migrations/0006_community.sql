@@ -31,12 +31,43 @@ JOIN users AS authors ON authors.id = user_blocks.blocked_user_id
 JOIN records ON records.user_id = authors.id
 WHERE authors.show_alias AND NOT records.is_count_only;
 
--- Counting from this index is over twice as fast as from records_visible_by_cell, because its
--- entries are already in group order and PostgreSQL deduplicates their equal keys.
-CREATE INDEX records_visible_by_map_entry ON records (cell_id, project_id, is_count_only)
-    WHERE is_visible;
+-- The number of visible records in each occupied cell. Only update_cell_counts writes it.
+CREATE TABLE cell_counts (
+    cell_id integer NOT NULL,
+    project_id project_id NOT NULL,
+    is_count_only boolean NOT NULL,
+    record_count bigint NOT NULL,
+    PRIMARY KEY (cell_id, project_id, is_count_only) INCLUDE (record_count)
+);
 
--- The one filter behind every community response. It returns no exact position, time or owner.
+CREATE FUNCTION update_cell_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    IF (OLD.is_visible, OLD.cell_id, OLD.project_id, OLD.is_count_only)
+        = (NEW.is_visible, NEW.cell_id, NEW.project_id, NEW.is_count_only) THEN
+        RETURN NULL;
+    END IF;
+    -- Without this lock, transactions that change two cells in opposite orders would deadlock.
+    PERFORM pg_advisory_xact_lock('cell_counts'::regclass::bigint);
+    IF OLD.is_visible THEN
+        MERGE INTO cell_counts USING (SELECT) AS source
+        ON (cell_id, project_id, is_count_only) = (OLD.cell_id, OLD.project_id, OLD.is_count_only)
+        WHEN MATCHED AND record_count = 1 THEN DELETE
+        WHEN MATCHED THEN UPDATE SET record_count = record_count - 1;
+    END IF;
+    IF NEW.is_visible THEN
+        INSERT INTO cell_counts VALUES (NEW.cell_id, NEW.project_id, NEW.is_count_only, 1)
+        ON CONFLICT (cell_id, project_id, is_count_only)
+        DO UPDATE SET record_count = cell_counts.record_count + 1;
+    END IF;
+    RETURN NULL;
+END
+$$;
+
+-- Deferred, so that the lock is held only during the commit, which NOTIFY serialises anyway.
+CREATE CONSTRAINT TRIGGER records_update_cell_counts AFTER INSERT OR UPDATE OR DELETE ON records
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION update_cell_counts();
+
+-- Applies the filters and the viewer's exclusions. It returns no exact position, time or owner.
 -- The planner inlines this function and the following ones into the calling query.
 CREATE FUNCTION find_visible_records(
     first_cell_id integer, last_cell_id integer,
@@ -63,7 +94,7 @@ BEGIN ATOMIC
         ));
 END;
 
--- Only one branch runs. The literal NULLs let the first use records_visible_by_map_entry.
+-- Only one branch runs: cell_counts cannot answer for a species or a viewer with exclusions.
 CREATE FUNCTION count_visible_records(
     first_cell_ids integer[], last_cell_ids integer[],
     selected_project_id project_id, selected_species_id text, current_viewer_id uuid
@@ -74,9 +105,12 @@ BEGIN ATOMIC
     SELECT counts.*
     FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
     CROSS JOIN LATERAL (
-        SELECT cell_id, project_id, is_count_only, count(*)
-        FROM find_visible_records(first_id, last_id, selected_project_id, NULL, NULL)
-        GROUP BY cell_id, project_id, is_count_only
+        SELECT cell_id, project_id, is_count_only, record_count
+        FROM cell_counts
+        WHERE cell_id BETWEEN first_id AND last_id
+            AND project_id = coalesce(selected_project_id, project_id)
+        -- Prevents flattening, so that the plan is always one index scan per range.
+        OFFSET 0
     ) AS counts
     WHERE selected_species_id IS NULL
         AND NOT EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id)

@@ -1,3 +1,4 @@
+mod cell_counts;
 mod cell_ranges;
 mod exclusions;
 mod map;
