@@ -20,16 +20,16 @@ CREATE INDEX user_blocks_by_blocked_user ON user_blocks (blocked_user_id);
 -- The reports that a viewer chose not to see. A block must tell its owner nothing new, so it
 -- removes only reports that carry the alias: never an anonymous report, and never part of a count.
 CREATE VIEW excluded_reports AS
-SELECT hidden_reports.user_id AS viewer_id, records.sequence_number
+SELECT hidden_reports.user_id AS viewer_id, sequence_number, cell_id, project_id, is_count_only
 FROM hidden_reports
 JOIN records ON records.id = hidden_reports.record_id
-WHERE NOT records.is_count_only
+WHERE records.is_publicly_listed
 UNION ALL
-SELECT user_blocks.user_id, records.sequence_number
+SELECT user_blocks.user_id, sequence_number, cell_id, project_id, is_count_only
 FROM user_blocks
 JOIN users AS authors ON authors.id = user_blocks.blocked_user_id
 JOIN records ON records.user_id = authors.id
-WHERE authors.show_alias AND NOT records.is_count_only;
+WHERE authors.show_alias AND records.is_publicly_listed;
 
 -- The number of visible records in each occupied cell. Only update_cell_counts writes it.
 CREATE TABLE cell_counts (
@@ -94,7 +94,7 @@ BEGIN ATOMIC
         ));
 END;
 
--- Only one branch runs: cell_counts cannot answer for a species or a viewer with exclusions.
+-- Only one branch runs: cell_counts cannot answer for a species.
 CREATE FUNCTION count_visible_records(
     first_cell_ids integer[], last_cell_ids integer[],
     selected_project_id project_id, selected_species_id text, current_viewer_id uuid
@@ -102,7 +102,7 @@ CREATE FUNCTION count_visible_records(
 RETURNS TABLE (cell_id integer, project_id project_id, is_count_only boolean, record_count bigint)
 LANGUAGE sql STABLE
 BEGIN ATOMIC
-    SELECT counts.*
+    SELECT cell_id, project_id, is_count_only, record_count - coalesce(excluded_count, 0)
     FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
     CROSS JOIN LATERAL (
         SELECT cell_id, project_id, is_count_only, record_count
@@ -112,8 +112,14 @@ BEGIN ATOMIC
         -- Prevents flattening, so that the plan is always one index scan per range.
         OFFSET 0
     ) AS counts
-    WHERE selected_species_id IS NULL
-        AND NOT EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id)
+    LEFT JOIN (
+        -- A report can be both hidden and blocked.
+        SELECT cell_id, project_id, is_count_only, count(DISTINCT sequence_number) AS excluded_count
+        FROM excluded_reports
+        WHERE viewer_id = current_viewer_id
+        GROUP BY cell_id, project_id, is_count_only
+    ) AS exclusions USING (cell_id, project_id, is_count_only)
+    WHERE selected_species_id IS NULL AND record_count > coalesce(excluded_count, 0)
     UNION ALL
     SELECT counts.*
     FROM unnest(first_cell_ids, last_cell_ids) AS ranges (first_id, last_id)
@@ -124,8 +130,7 @@ BEGIN ATOMIC
         )
         GROUP BY cell_id, project_id, is_count_only
     ) AS counts
-    WHERE selected_species_id IS NOT NULL
-        OR EXISTS (SELECT FROM excluded_reports WHERE viewer_id = current_viewer_id);
+    WHERE selected_species_id IS NOT NULL;
 END;
 
 -- The newest reports from earliest_date on that precede (before_date, before_sequence_number).

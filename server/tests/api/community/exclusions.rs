@@ -87,3 +87,27 @@ async fn hiding_and_blocking_never_change_a_grid_cell() {
         1
     );
 }
+
+#[tokio::test]
+async fn a_report_that_is_hidden_and_blocked_is_subtracted_once() {
+    let app = TestApp::start().await;
+    let (viewer, author) = create_block(&app).await;
+    viewer.create_record(json!({})).await;
+
+    hide_record(&app, &viewer, &author.create_record(json!({})).await).await;
+
+    assert_eq!(fetch_map(&viewer, "").await["pins"][0]["reportCount"], 1);
+}
+
+#[tokio::test]
+async fn a_blocked_authors_rejected_record_is_not_subtracted() {
+    let app = TestApp::start().await;
+    let (viewer, author) = create_block(&app).await;
+    viewer.create_record(json!({})).await;
+    let record = author.create_record(json!({})).await;
+
+    app.change_record(get_id(&record), "state = 'rejected'")
+        .await;
+
+    assert_eq!(fetch_map(&viewer, "").await["pins"][0]["reportCount"], 1);
+}
