@@ -134,8 +134,3 @@ export function findCard(cardId: string): Card | undefined {
 export function getProjectSpecies(projectId: ProjectId): Species[] {
   return getProject(projectId).speciesIds.map(getSpecies);
 }
-
-/** Vulnerable, Endangered or Critically Endangered, as the IUCN defines it. */
-export function isThreatened({iucnCategory}: Species): boolean {
-  return ['VU', 'EN', 'CR'].includes(iucnCategory);
-}

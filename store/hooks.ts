@@ -1,5 +1,5 @@
 import {createContext, use, useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import type {LogbookItem} from '../models/logbook-item';
 import type {Services} from '../services';
@@ -9,13 +9,12 @@ import type {
   PhotoReference,
   PhotoSize,
 } from '../services/photo-service';
-import type {AppDispatch, RootState} from '.';
+import type {RootState} from '.';
 import {selectLoadStatus, selectLogbookItems} from './logbook-selectors';
 
 const NO_ITEMS: LogbookItem[] = [];
 const NO_SOURCES: PhotoImageSource[] = [];
 
-export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,13 +1,13 @@
-import {
-  CARDS,
-  PROJECT_IDS,
-  getSpecies,
-  isThreatened,
-} from '../../models/catalog';
-import type {UnlockRule} from '../../models/catalog';
+import {CARDS, PROJECT_IDS, getSpecies} from '../../models/catalog';
+import type {Species, UnlockRule} from '../../models/catalog';
 import {REGION_IDS} from '../../models/regions';
 
 const rules = CARDS.map(({unlockRule}) => unlockRule);
+
+/** Vulnerable, Endangered or Critically Endangered, as the IUCN defines it. */
+function isThreatened({iucnCategory}: Species) {
+  return ['VU', 'EN', 'CR'].includes(iucnCategory);
+}
 
 /** Counts neither catches, entanglements nor basking sharks, which not everyone can record. */
 function isReachable(rule: UnlockRule, regionId: string) {
