@@ -53,7 +53,7 @@ export function hasPosition<Item extends Pick<LogbookItem, 'lat' | 'lng'>>(
   return item.lat !== null && item.lng !== null;
 }
 
-function getSurveyId(item: LogbookItem): string | null {
+export function getSurveyId(item: LogbookItem): string | null {
   return item.kind === 'survey' ? item.id : item.surveyId;
 }
 

@@ -3,6 +3,7 @@ import {useSyncExternalStore} from 'react';
 
 import {createUserLocation} from '../../models/location';
 import type {LogbookItem} from '../../models/logbook-item';
+import {getSurveyId} from '../../models/logbook-status';
 import {useServices} from '../../store/hooks';
 
 export interface SearchActions {
@@ -10,13 +11,6 @@ export interface SearchActions {
   /** Opens an egg case form with the time, position and survey id of the item. */
   addSpecies(): void;
   addSurvey(): void;
-}
-
-function getSurveyId(item: LogbookItem): string | null {
-  if (item.kind === 'record') {
-    return item.surveyId;
-  }
-  return item.foundNothing ? null : item.id;
 }
 
 /** Continues the beach search that `item` belongs to. Null if no species can be added to one. */
@@ -29,7 +23,8 @@ export function useSearchActions(item: LogbookItem): SearchActions | null {
     () => surveyId !== null && forms.isSurveyIdUnused(surveyId),
   );
   const {observedAt, lat, lng, accuracyM} = item;
-  if (surveyId === null || lat === null || lng === null) {
+  const isEmptySurvey = item.kind === 'survey' && item.foundNothing;
+  if (isEmptySurvey || surveyId === null || lat === null || lng === null) {
     return null;
   }
   const initialValues = {
