@@ -1,4 +1,6 @@
 import {captureScreen, test} from '../support';
+import {openLogbookEntry} from '../support/logbook';
+import {openRecordForm} from '../support/record-form';
 
 test('profile', async ({openPhone, seedSampleData}) => {
   await seedSampleData();
@@ -45,4 +47,23 @@ test('profile when signed out', async ({openPhone}) => {
   await captureScreen(phone, 'profile-signed-out');
   await phone.getText(phone.t('profile.language.title')).click();
   await captureScreen(phone, 'profile-language');
+});
+
+test('sign-out with unsent changes', async ({createAccount, openPhone}) => {
+  const account = await createAccount();
+  await account.createRecord({speciesId: 'spotted-ray'});
+  const phone = await openPhone({account});
+  const {t} = phone;
+  await openLogbookEntry(phone, t('speciesNames.spotted-ray'));
+  await phone.goOffline();
+  await phone.tapButton(t('common.delete'));
+  await captureScreen(phone, 'logbook-record-delete');
+  await phone.tapButton(t('logbook.dialogs.deleteRecord.confirm'));
+
+  await phone.openTab('home');
+  await (await openRecordForm(phone, 'eggcase')).submit();
+  await phone.tapButton(t('common.tabs.home'));
+  await phone.tapButton(t('common.profile'));
+  await phone.tapButton(t('profile.signOut.label'));
+  await captureScreen(phone, 'profile-sign-out-unsent');
 });
